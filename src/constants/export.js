@@ -1,0 +1,10 @@
+/** The size of an exported PNG, in pixels. */
+export const IMAGE_SIZE = { width: 1080, height: 1350 };
+
+/** Paper sizes in points of 1/72 inch. */
+export const PAPER_SIZES = {
+  a4: { name: 'A4', cssName: 'A4', width: 595, height: 842 },
+  letter: { name: 'US Letter', cssName: 'letter', width: 612, height: 792 },
+};
+
+export const HANDOUT_MARGIN_POINTS = 40;

@@ -1,0 +1,90 @@
+import escapeHtml from 'escape-html';
+
+import { HANDOUT_MARGIN_POINTS, PAPER_SIZES } from '../../constants/export.js';
+import { FONT_FAMILIES, THEME_COLORS } from '../../constants/theme.js';
+import { TUNINGS } from '../../constants/tunings.js';
+import { formatChordName } from '../chords/chordNames.js';
+import {
+  formatTuningLabel,
+  listVoicingLabels,
+  spellStringNotes,
+} from '../chords/positionLabels.js';
+import { spellChordTones } from '../chords/spelling.js';
+import { buildDiagramGeometry } from '../diagram/geometry.js';
+import { renderSvgMarkup } from '../diagram/svgMarkup.js';
+
+function renderFontFaces(base64FontsByFamily) {
+  return Object.entries(base64FontsByFamily)
+    .map(
+      ([family, base64]) =>
+        `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`,
+    )
+    .join('\n');
+}
+
+// A figure is an inline block because no print engine splits a line box across pages, whereas
+// WebKit ignores break-inside on grid and flex items.
+function renderStyles(paperSize) {
+  return `
+    @page { size: ${PAPER_SIZES[paperSize].cssName}; margin: ${HANDOUT_MARGIN_POINTS}pt; }
+    body { margin: 0; color: #000; background: #fff; font: 11pt ${FONT_FAMILIES.regular}, sans-serif; }
+    header { padding-bottom: 8pt; border-bottom: 1pt solid #000; }
+    h1, h2 { margin: 0; font: 22pt ${FONT_FAMILIES.heavy}, sans-serif; overflow-wrap: anywhere; }
+    h2 { font-size: 14pt; }
+    p { margin: 2pt 0 0; }
+    figure { display: inline-block; width: 25%; margin: 0; padding-top: 12pt; text-align: center;
+      vertical-align: top; break-inside: avoid; }
+    svg { display: block; width: 96pt; height: 117pt; margin: 2pt auto 0; }
+    figcaption { height: 12pt; font-size: 8pt; }`;
+}
+
+function renderFigure(
+  { reference, position, tuning },
+  { accidentals, leftHanded, hasMixedTunings },
+) {
+  const stringLabels = spellStringNotes(
+    position.frets,
+    spellChordTones(reference, accidentals),
+    tuning,
+  );
+  const geometry = buildDiagramGeometry(position, { tuning, leftHanded, stringLabels });
+  const labels = [
+    ...(hasMixedTunings ? [TUNINGS[tuning].name] : []),
+    ...listVoicingLabels(position),
+  ];
+  return [
+    `<figure><h2>${escapeHtml(formatChordName(reference, accidentals))}</h2>`,
+    renderSvgMarkup(geometry, { colors: THEME_COLORS.print, fontFamily: FONT_FAMILIES.heavy }),
+    `<figcaption>${escapeHtml(labels.join(' · '))}</figcaption></figure>`,
+  ].join('');
+}
+
+/**
+ * Renders a printable page. Each of `handout.diagrams` is `{ reference, position, tuning }`, and the
+ * optional `handout.note` follows the tuning.
+ */
+export function renderHandoutHtml(
+  handout,
+  { paperSize, accidentals, leftHanded, base64FontsByFamily },
+) {
+  const { title, note, diagrams } = handout;
+  const tunings = [...new Set(diagrams.map((diagram) => diagram.tuning))];
+  const details = [
+    `Tuning: ${tunings.map(formatTuningLabel).join(', ')}`,
+    leftHanded && 'Left-handed',
+    note,
+  ];
+  const figureOptions = { accidentals, leftHanded, hasMixedTunings: tunings.length > 1 };
+  return `<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <title>${escapeHtml(title)}</title>
+    <style>${renderFontFaces(base64FontsByFamily)}${renderStyles(paperSize)}</style>
+  </head>
+  <body>
+    <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(details.filter(Boolean).join(' — '))}</p></header>
+    <main>${diagrams.map((diagram) => renderFigure(diagram, figureOptions)).join('')}</main>
+  </body>
+</html>`;
+}

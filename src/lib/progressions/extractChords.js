@@ -1,0 +1,30 @@
+import { MAX_PROGRESSION_CHORD_COUNT, MAX_SONG_LENGTH } from '../../constants/progressions.js';
+import { getChordKey } from '../chords/references.js';
+import { removeDuplicates } from '../removeDuplicates.js';
+import { readSongSymbols } from './readSongSymbols.js';
+
+function createRefusal(error) {
+  return { chords: [], unrecognizedSymbols: [], error };
+}
+
+/** Returns the message that refuses a progression of `chordCount` chords, or null if it fits. */
+export function getChordCountError(chordCount) {
+  return chordCount > MAX_PROGRESSION_CHORD_COUNT
+    ? `That makes ${chordCount} chords. A progression holds up to ${MAX_PROGRESSION_CHORD_COUNT}.`
+    : null;
+}
+
+/**
+ * Extracts the distinct chords of a song in order of first use. Oversized input gives no chords
+ * and an `error` message for the user.
+ */
+export function extractChords(text) {
+  if (text.length > MAX_SONG_LENGTH) {
+    const limit = MAX_SONG_LENGTH.toLocaleString('en-US');
+    return createRefusal(`This text is longer than ${limit} characters. Paste one song at a time.`);
+  }
+  const { chords, unrecognizedSymbols } = readSongSymbols(text);
+  const distinctChords = removeDuplicates(chords, getChordKey);
+  const error = getChordCountError(distinctChords.length);
+  return error ? createRefusal(error) : { chords: distinctChords, unrecognizedSymbols };
+}

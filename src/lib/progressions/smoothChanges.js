@@ -1,0 +1,47 @@
+import { OPEN_FRET, STRING_COUNT } from '../../constants/fretboard.js';
+
+/** Moving the whole hand one fret counts as much as moving this many fingers one fret. */
+const HAND_SHIFT_WEIGHT = 2;
+
+/** Measures the movement between two positions: the shift of the hand plus that on each string. */
+export function getHandMovement(fromPosition, toPosition) {
+  let movement = HAND_SHIFT_WEIGHT * Math.abs(toPosition.baseFret - fromPosition.baseFret);
+  for (let stringIndex = 0; stringIndex < STRING_COUNT; stringIndex += 1) {
+    const fromFret = fromPosition.frets[stringIndex];
+    const toFret = toPosition.frets[stringIndex];
+    if (fromFret === toFret) continue;
+    // Lifting or placing a finger is one movement, wherever on the neck it happens.
+    movement += fromFret > OPEN_FRET && toFret > OPEN_FRET ? Math.abs(toFret - fromFret) : 1;
+  }
+  return movement;
+}
+
+function extendCheapestPath(paths, position) {
+  let cheapestPath = { movement: Infinity };
+  for (let index = 0; index < paths.length; index += 1) {
+    const previousPath = paths[index];
+    const movement = previousPath.movement + getHandMovement(previousPath.position, position);
+    if (movement < cheapestPath.movement) cheapestPath = { position, movement, previousPath };
+  }
+  return cheapestPath;
+}
+
+/**
+ * Picks one position from each list in `candidateLists` so that the total hand movement is least
+ * (the Viterbi algorithm). A tie goes to the position lower on the neck.
+ */
+export function findSmoothestPositions(candidateLists) {
+  if (candidateLists.length === 0) return [];
+  let paths = candidateLists[0].map((position) => ({ position, movement: 0 }));
+  for (const candidates of candidateLists.slice(1)) {
+    const previousPaths = paths;
+    paths = candidates.map((position) => extendCheapestPath(previousPaths, position));
+  }
+
+  const cheapestPath = paths.reduce((cheapest, path) =>
+    path.movement < cheapest.movement ? path : cheapest,
+  );
+  const positions = [];
+  for (let path = cheapestPath; path; path = path.previousPath) positions.unshift(path.position);
+  return positions;
+}
