@@ -43,8 +43,13 @@ export const RADIUS = { control: 10, card: 14, pill: 999 };
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** The widest that a single column of content grows on a tablet. */
-export const MAX_CONTENT_WIDTH = 640;
+/** A single padded column, which stays centred and readable on a tablet. */
+export const COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
+  padding: SPACE.md,
+};
 
 /** Each name is a file in assets/fonts. */
 export const FONT_FAMILIES = { regular: 'KoaSans-Medium', heavy: 'KoaSans-ExtraBold' };

@@ -28,27 +28,27 @@ function createChord(root, quality) {
   };
 }
 
-function getChord(root, quality) {
-  const chordId = buildChordId(root, quality.id);
-  if (!chordsById.has(chordId)) chordsById.set(chordId, createChord(root, quality));
-  return chordsById.get(chordId);
-}
-
 /**
  * Returns the chord with `chordId`, or undefined. Its `displayName` has the sharp spelling of the
  * id; formatChordName applies the user's spelling.
  */
 export function getChordById(chordId) {
-  if (chordsById.has(chordId)) return chordsById.get(chordId);
-  const [, rootId, qualityId] = /^([^_]+)_(.+)$/.exec(chordId) ?? [];
-  const root = ROOT_IDS.indexOf(rootId);
-  const quality = getQualityById(qualityId);
-  return root >= 0 && quality ? getChord(root, quality) : undefined;
+  if (!chordsById.has(chordId)) {
+    const [, rootId, qualityId] = /^([^_]+)_(.+)$/.exec(chordId) ?? [];
+    const root = ROOT_IDS.indexOf(rootId);
+    const quality = getQualityById(qualityId);
+    if (root >= 0 && quality) chordsById.set(chordId, createChord(root, quality));
+  }
+  return chordsById.get(chordId);
 }
 
-/** Lists every chord, by root from C and then by quality rank. */
+/** Lists every chord id, by root from C and then by quality rank. */
+export function listChordIds() {
+  return ROOT_IDS.flatMap((_, root) => QUALITIES.map((quality) => buildChordId(root, quality.id)));
+}
+
 export function listChords() {
-  return ROOT_IDS.flatMap((_, root) => QUALITIES.map((quality) => getChord(root, quality)));
+  return listChordIds().map(getChordById);
 }
 
 export function getChordQuality(chordId) {

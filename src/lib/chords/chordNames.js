@@ -1,5 +1,5 @@
 import { getChordQuality } from './catalog.js';
-import { formatSpokenNote } from './notes.js';
+import { convertAccidentalsToWords } from './notes.js';
 import { spellChordTones, spellRoot } from './spelling.js';
 
 // Players say "G seven" for the chord that is written "G dominant seventh".
@@ -32,7 +32,7 @@ export function formatFullName(reference, accidentals) {
 export function formatSpokenName(reference, accidentals) {
   return formatFullName(reference, accidentals)
     .split(' ')
-    .map((word) => SPOKEN_WORDS.get(word) ?? formatSpokenNote(word))
+    .map((word) => SPOKEN_WORDS.get(word) ?? convertAccidentalsToWords(word))
     .filter(Boolean)
     .join(' ');
 }

@@ -20,7 +20,7 @@ export function convertAccidentalsToAscii(text) {
   return text.replaceAll('♯', '#').replaceAll('♭', 'b');
 }
 
-/** Writes the accidental of `noteName` as a word: "B♭" gives "B flat". */
-export function formatSpokenNote(noteName) {
-  return noteName.replace('♯', ' sharp').replace('♭', ' flat');
+/** Writes the accidentals in `text` as words: "B♭" gives "B flat" and "♯9" gives "sharp 9". */
+export function convertAccidentalsToWords(text) {
+  return text.replaceAll('♯', ' sharp ').replaceAll('♭', ' flat ').replaceAll('  ', ' ').trim();
 }

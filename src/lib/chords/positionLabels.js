@@ -17,10 +17,10 @@ export function formatPositionLabel(position, positionCount) {
     : `Position ${position.index} of ${positionCount}`;
 }
 
-/** Formats "High G · G C E A". */
+/** Formats "High G (G C E A)". */
 export function formatTuningLabel(tuning) {
   const { name, stringNames } = TUNINGS[tuning];
-  return `${name} · ${stringNames.join(' ')}`;
+  return `${name} (${stringNames.join(' ')})`;
 }
 
 /** Names the note on each string as `chordTones` spell it. A muted string gets an empty name. */

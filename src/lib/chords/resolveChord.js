@@ -40,7 +40,8 @@ function findPositionByFrets({ chordId, frets }, positions, tuning) {
 /**
  * Resolves a chord reference to the `positions` of its pager and the `position` that it names.
  * `frets` wins if it plays the chord in `tuning`, then `positionIndex` if it exists, then the
- * default position. A voicing outside the pager has a null `index`.
+ * default position. A voicing outside the pager has a null `index`. When no voicing has the bass,
+ * `isBassMissing` is true and `shownReference` is the plain chord.
  */
 export function resolveChord(reference, tuning) {
   const { positions, defaultPosition, isBassMissing } = listReferencePositions(reference, tuning);
@@ -48,5 +49,18 @@ export function resolveChord(reference, tuning) {
     findPositionByFrets(reference, positions, tuning) ??
     positions[reference.positionIndex - 1] ??
     defaultPosition;
-  return { positions, position, isBassMissing };
+  const shownReference = isBassMissing ? { ...reference, bassName: undefined } : reference;
+  return { positions, position, isBassMissing, shownReference };
+}
+
+/**
+ * Returns the neighbour of `position` in the direction `step` (-1 or 1), or undefined at an end.
+ * The neighbours of a voicing outside the pager are the nearest positions by base fret.
+ */
+export function findAdjacentPosition(positions, position, step) {
+  if (position.index !== null) return positions[position.index - 1 + step];
+  const lowerPositionCount = positions.filter(
+    ({ baseFret }) => baseFret < position.baseFret,
+  ).length;
+  return positions[step > 0 ? lowerPositionCount : lowerPositionCount - 1];
 }

@@ -3,21 +3,29 @@ import { TUNINGS } from '../../constants/tunings.js';
 import { getChordById } from './catalog.js';
 import { getMidiNotes } from './createPosition.js';
 import { getNotePitchClass, getPitchClass } from './notes.js';
-import { createPositions, findCandidateShapes, MAX_POSITION_COUNT } from './positions.js';
+import {
+  createPositions,
+  findCandidateShapes,
+  getAllVoicings,
+  MAX_POSITION_COUNT,
+} from './positions.js';
 
 // Strings 4 and 3.
 const BASS_STRING_INDEXES = [0, 1];
 
 const cache = new Map();
 
-function generateSlashPositions(chord, bassPitchClass, tuning) {
+function hasBassNote(frets, bassPitchClass, tuning) {
   const { openMidiNotes } = TUNINGS[tuning];
-  const hasBass = (frets) =>
-    BASS_STRING_INDEXES.some(
-      (stringIndex) =>
-        frets[stringIndex] !== MUTED_FRET &&
-        getPitchClass(openMidiNotes[stringIndex] + frets[stringIndex]) === bassPitchClass,
-    );
+  return BASS_STRING_INDEXES.some(
+    (stringIndex) =>
+      frets[stringIndex] !== MUTED_FRET &&
+      getPitchClass(openMidiNotes[stringIndex] + frets[stringIndex]) === bassPitchClass,
+  );
+}
+
+function generateSlashPositions(chord, bassPitchClass, tuning) {
+  const hasBass = (frets) => hasBassNote(frets, bassPitchClass, tuning);
   const isBassLowest = (frets) =>
     getPitchClass(Math.min(...getMidiNotes(frets, tuning))) === bassPitchClass;
 
@@ -43,4 +51,14 @@ export function getSlashPositions(chordId, bassName, tuning) {
     );
   }
   return cache.get(cacheKey);
+}
+
+/** Lists all voicings of a chord reference: for a slash chord, those with its bass if any has it. */
+export function listReferenceVoicings({ chordId, bassName }, tuning) {
+  const voicings = getAllVoicings(chordId, tuning);
+  if (!bassName) return voicings;
+  const bassVoicings = voicings.filter(({ frets }) =>
+    hasBassNote(frets, getNotePitchClass(bassName), tuning),
+  );
+  return bassVoicings.length > 0 ? bassVoicings : voicings;
 }

@@ -15,6 +15,7 @@ function serializeElement({ tag, attributes, text = '' }) {
 /** Renders `geometry` as a standalone SVG document. `style` is `{ colors, fontFamily }`. */
 export function renderSvgMarkup(geometry, style) {
   const content = buildSvgElements(geometry, style).map(serializeElement).join('');
-  const viewBox = `0 0 ${geometry.width} ${geometry.height}`;
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
+  const { width, height } = geometry;
+  const size = `width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${size}>${content}</svg>`;
 }

@@ -1,32 +1,29 @@
 import escapeHtml from 'escape-html';
 
-import { HANDOUT_MARGIN_POINTS, PAPER_SIZES } from '../../constants/export.js';
+import { HANDOUT_MARGIN_POINTS } from '../../constants/export.js';
 import { FONT_FAMILIES, THEME_COLORS } from '../../constants/theme.js';
 import { TUNINGS } from '../../constants/tunings.js';
+import { mapInTimeSlices } from '../async.js';
 import { formatChordName } from '../chords/chordNames.js';
 import {
   formatTuningLabel,
   listVoicingLabels,
   spellStringNotes,
 } from '../chords/positionLabels.js';
+import { resolveChord } from '../chords/resolveChord.js';
 import { spellChordTones } from '../chords/spelling.js';
 import { buildDiagramGeometry } from '../diagram/geometry.js';
 import { renderSvgMarkup } from '../diagram/svgMarkup.js';
 
-function renderFontFaces(base64FontsByFamily) {
-  return Object.entries(base64FontsByFamily)
-    .map(
-      ([family, base64]) =>
-        `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`,
-    )
-    .join('\n');
+function renderFontFace({ family, base64 }) {
+  return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
 // A figure is an inline block because no print engine splits a line box across pages, whereas
 // WebKit ignores break-inside on grid and flex items.
 function renderStyles(paperSize) {
   return `
-    @page { size: ${PAPER_SIZES[paperSize].cssName}; margin: ${HANDOUT_MARGIN_POINTS}pt; }
+    @page { size: ${paperSize.cssName}; margin: ${HANDOUT_MARGIN_POINTS}pt; }
     body { margin: 0; color: #000; background: #fff; font: 11pt ${FONT_FAMILIES.regular}, sans-serif; }
     header { padding-bottom: 8pt; border-bottom: 1pt solid #000; }
     h1, h2 { margin: 0; font: 22pt ${FONT_FAMILIES.heavy}, sans-serif; overflow-wrap: anywhere; }
@@ -38,10 +35,9 @@ function renderStyles(paperSize) {
     figcaption { height: 12pt; font-size: 8pt; }`;
 }
 
-function renderFigure(
-  { reference, position, tuning },
-  { accidentals, leftHanded, hasMixedTunings },
-) {
+function renderFigure(reference, { accidentals, leftHanded }, hasMixedTunings) {
+  const { tuning } = reference;
+  const { position } = resolveChord(reference, tuning);
   const stringLabels = spellStringNotes(
     position.frets,
     spellChordTones(reference, accidentals),
@@ -60,31 +56,33 @@ function renderFigure(
 }
 
 /**
- * Renders a printable page. Each of `handout.diagrams` is `{ reference, position, tuning }`, and the
- * optional `handout.note` follows the tuning.
+ * Resolves to a printable page of `chords`, which are references that may carry their own `tuning`.
+ * The optional `note` follows the tuning. Each of `fonts` is `{ family, base64 }`.
  */
-export function renderHandoutHtml(
-  handout,
-  { paperSize, accidentals, leftHanded, base64FontsByFamily },
-) {
-  const { title, note, diagrams } = handout;
-  const tunings = [...new Set(diagrams.map((diagram) => diagram.tuning))];
+export async function renderHandoutHtml({ title, note, chords }, { settings, paperSize, fonts }) {
+  const references = chords.map((chord) => ({ tuning: settings.tuning, ...chord }));
+  const tunings = [...new Set(references.map(({ tuning }) => tuning))];
   const details = [
     `Tuning: ${tunings.map(formatTuningLabel).join(', ')}`,
-    leftHanded && 'Left-handed',
+    settings.leftHanded && 'Left-handed',
     note,
   ];
-  const figureOptions = { accidentals, leftHanded, hasMixedTunings: tunings.length > 1 };
+  const figures = await mapInTimeSlices(references, (reference) =>
+    renderFigure(reference, settings, tunings.length > 1),
+  );
   return `<!DOCTYPE html>
 <html lang="en">
   <head>
     <meta charset="utf-8">
     <title>${escapeHtml(title)}</title>
-    <style>${renderFontFaces(base64FontsByFamily)}${renderStyles(paperSize)}</style>
+    <style>${fonts.map(renderFontFace).join('')}${renderStyles(paperSize)}</style>
   </head>
   <body>
-    <header><h1>${escapeHtml(title)}</h1><p>${escapeHtml(details.filter(Boolean).join(' — '))}</p></header>
-    <main>${diagrams.map((diagram) => renderFigure(diagram, figureOptions)).join('')}</main>
+    <header>
+      <h1>${escapeHtml(title)}</h1>
+      <p>${escapeHtml(details.filter(Boolean).join(' · '))}</p>
+    </header>
+    <main>${figures.join('')}</main>
   </body>
 </html>`;
 }

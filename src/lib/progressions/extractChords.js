@@ -1,4 +1,8 @@
-import { MAX_PROGRESSION_CHORD_COUNT, MAX_SONG_LENGTH } from '../../constants/progressions.js';
+import {
+  MAX_PROGRESSION_CHORD_COUNT,
+  MAX_SONG_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../../constants/progressions.js';
 import { getChordKey } from '../chords/references.js';
 import { removeDuplicates } from '../removeDuplicates.js';
 import { readSongSymbols } from './readSongSymbols.js';
@@ -27,4 +31,10 @@ export function extractChords(text) {
   const distinctChords = removeDuplicates(chords, getChordKey);
   const error = getChordCountError(distinctChords.length);
   return error ? createRefusal(error) : { chords: distinctChords, unrecognizedSymbols };
+}
+
+/** Returns the text of a ChordPro title directive, or an empty string. */
+export function extractTitle(text) {
+  const [, title = ''] = /\{(?:title|t)[: ]([^{}\n]*)\}/i.exec(text) ?? [];
+  return title.trim().slice(0, MAX_TITLE_LENGTH);
 }

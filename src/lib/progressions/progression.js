@@ -1,10 +1,7 @@
 import { PITCH_CLASS_COUNT } from '../../constants/notes.js';
 import { DEFAULT_TEMPO_BPM } from '../../constants/playback.js';
-import { formatChordName } from '../chords/chordNames.js';
 import { pickChordFields } from '../chords/references.js';
 import { transposeChords } from './transposeChords.js';
-
-const DEFAULT_TITLE_CHORD_COUNT = 4;
 
 export function createProgression(chords, title = '') {
   return {
@@ -17,20 +14,12 @@ export function createProgression(chords, title = '') {
   };
 }
 
-export function formatChordList(chords, accidentals) {
-  return chords.map((chord) => formatChordName(chord, accidentals)).join(' ');
-}
-
-/** Returns the title of `progression`, or its first chords if it has none. */
-export function formatProgressionTitle({ title, chords }, accidentals) {
-  return (
-    title.trim() ||
-    formatChordList(chords.slice(0, DEFAULT_TITLE_CHORD_COUNT), accidentals) ||
-    'Progression'
-  );
-}
-
-export function appendChords(progression, chords) {
+/** Appends `references`. One that names exact `frets` counts as the player's choice of voicing. */
+export function appendChords(progression, references) {
+  const chords = references.map((reference) => ({
+    ...pickChordFields(reference),
+    frets: reference.frets,
+  }));
   return { ...progression, chords: [...progression.chords, ...chords] };
 }
 

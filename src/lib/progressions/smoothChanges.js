@@ -1,4 +1,4 @@
-import { OPEN_FRET, STRING_COUNT } from '../../constants/fretboard.js';
+import { STRING_COUNT } from '../../constants/fretboard.js';
 
 /** Moving the whole hand one fret counts as much as moving this many fingers one fret. */
 const HAND_SHIFT_WEIGHT = 2;
@@ -7,11 +7,7 @@ const HAND_SHIFT_WEIGHT = 2;
 export function getHandMovement(fromPosition, toPosition) {
   let movement = HAND_SHIFT_WEIGHT * Math.abs(toPosition.baseFret - fromPosition.baseFret);
   for (let stringIndex = 0; stringIndex < STRING_COUNT; stringIndex += 1) {
-    const fromFret = fromPosition.frets[stringIndex];
-    const toFret = toPosition.frets[stringIndex];
-    if (fromFret === toFret) continue;
-    // Lifting or placing a finger is one movement, wherever on the neck it happens.
-    movement += fromFret > OPEN_FRET && toFret > OPEN_FRET ? Math.abs(toFret - fromFret) : 1;
+    movement += Math.abs(toPosition.frets[stringIndex] - fromPosition.frets[stringIndex]);
   }
   return movement;
 }

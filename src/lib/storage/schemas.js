@@ -105,3 +105,20 @@ export const DOCUMENT_SCHEMAS = {
   favourites: createKeyedListSchema(favouriteSchema, getFavouriteKey),
   progressions: createKeyedListSchema(progressionSchema, (progression) => progression.id),
 };
+
+const snapshotRecentSchema = createReferenceSchema({
+  displayName: v.string(),
+  frets: fretsSchema,
+  fingers: v.array(v.number()),
+  baseFret: v.number(),
+  url: v.string(),
+});
+
+export const SNAPSHOT_SCHEMA = v.fallback(
+  v.object({
+    tuning: v.picklist(TUNING_IDS),
+    leftHanded: v.boolean(),
+    recents: createListSchema(snapshotRecentSchema),
+  }),
+  { recents: [] },
+);

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { SPACE } from '../../constants/theme.js';
+import { useGridLayout } from '../../hooks/useGridLayout.js';
+import { areFretsEqual, formatFrets } from '../../lib/chords/frets.js';
+import { listVoicingLabels } from '../../lib/chords/positionLabels.js';
+import { groupByBaseFret, listVoicingFilters } from '../../lib/chords/voicingGroups.js';
+import { splitIntoRows } from '../../lib/splitIntoRows.js';
+import { Chip, ChipBar } from '../controls/Chip.js';
+import { SectionHeading } from '../layout/SectionHeading.js';
+import { DiagramCard } from './DiagramCard.js';
+
+/** `voicings` grouped by base fret under filter chips, with `selectedFrets` highlighted. */
+export function VoicingGrid({ voicings, tuning, selectedFrets, onSelect }) {
+  const [filterIndex, setFilterIndex] = useState(0);
+  const { columnCount, cellWidth } = useGridLayout({ minCellWidth: 90, gap: SPACE.sm });
+  const filters = listVoicingFilters(voicings);
+  const sections = groupByBaseFret(filters[filterIndex].voicings).map((group) => ({
+    key: `Fret ${group.baseFret}`,
+    data: splitIntoRows(group.voicings, columnCount),
+  }));
+
+  const renderCard = (voicing) => (
+    <DiagramCard
+      key={voicing.index}
+      title={formatFrets(voicing.frets)}
+      spokenTitle={`Voicing ${formatFrets(voicing.frets)}`}
+      position={voicing}
+      tuning={tuning}
+      badges={listVoicingLabels(voicing)}
+      width={cellWidth}
+      isSelected={areFretsEqual(voicing.frets, selectedFrets)}
+      onPress={() => onSelect(voicing)}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <ChipBar label="Kind of voicing">
+          {filters.map((filter, index) => (
+            <Chip
+              key={filter.name}
+              text={`${filter.name} ${filter.voicings.length}`}
+              isSelected={index === filterIndex}
+              onPress={() => setFilterIndex(index)}
+            />
+          ))}
+        </ChipBar>
+      </View>
+      <SectionList
+        key={filterIndex}
+        sections={sections}
+        renderSectionHeader={({ section }) => <SectionHeading title={section.key} />}
+        renderItem={({ item }) => <View style={styles.row}>{item.map(renderCard)}</View>}
+        ListFooterComponent={<SafeAreaView edges={['bottom']} />}
+        initialNumToRender={8}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+  row: { flexDirection: 'row', gap: SPACE.sm, paddingVertical: SPACE.xs },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { SPACE } from '../../constants/theme.js';
+import { AppText } from '../controls/AppText.js';
+import { Icon } from '../controls/Icon.js';
+
+const DELETE_DISTANCE = 96;
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+function renderDeleteIndicator() {
+  return (
+    <View aria-hidden style={styles.indicator}>
+      <Icon name="trash-outline" color="danger" />
+      <AppText variant="label" color="danger" isSingleLine>
+        Delete
+      </AppText>
+    </View>
+  );
+}
+
+/** Renders `rowComponent` so that a swipe to the left or an accessibility action deletes it. */
+export function DeletableRow({ rowComponent: Row, onDelete, ...rowProps }) {
+  return (
+    <Swipeable
+      rightThreshold={DELETE_DISTANCE}
+      renderRightActions={renderDeleteIndicator}
+      onSwipeableOpen={onDelete}
+    >
+      <Row
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onDelete}
+        {...rowProps}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+    paddingRight: SPACE.md,
+  },
+});

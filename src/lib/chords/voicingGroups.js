@@ -1,0 +1,23 @@
+import { ROOTLESS_LABEL, STRETCH_LABEL } from './positionLabels.js';
+
+const FILTERS = [
+  { name: 'All', isMatch: () => true },
+  { name: 'Standard', isMatch: (voicing) => !voicing.isStretch && !voicing.isRootless },
+  { name: STRETCH_LABEL, isMatch: (voicing) => voicing.isStretch },
+  { name: ROOTLESS_LABEL, isMatch: (voicing) => voicing.isRootless },
+];
+
+/** Lists `{ name, voicings }` for each filter that matches at least one of `voicings`. */
+export function listVoicingFilters(voicings) {
+  return FILTERS.map(({ name, isMatch }) => ({ name, voicings: voicings.filter(isMatch) })).filter(
+    (filter) => filter.voicings.length > 0,
+  );
+}
+
+export function groupByBaseFret(voicings) {
+  const baseFrets = [...new Set(voicings.map((voicing) => voicing.baseFret))];
+  return baseFrets.map((baseFret) => ({
+    baseFret,
+    voicings: voicings.filter((voicing) => voicing.baseFret === baseFret),
+  }));
+}

@@ -1,0 +1,24 @@
+import { requireNativeModule } from 'expo';
+
+/** Creates the iOS system search service on the local module in modules/system-search. */
+export function createSpotlightSearch() {
+  const nativeModule = requireNativeModule('SystemSearch');
+
+  return {
+    replaceIndex: (entries) => nativeModule.replaceIndex(entries),
+
+    // Spotlight lists every chord, so iOS needs no shortcuts.
+    replaceShortcuts: async () => {},
+
+    getInitialUrl: () => nativeModule.takeSelectedUrl(),
+
+    subscribeToUrls(listener) {
+      async function deliverSelectedUrl() {
+        const url = await nativeModule.takeSelectedUrl();
+        if (url) listener(url);
+      }
+      const subscription = nativeModule.addListener('onEntrySelected', deliverSelectedUrl);
+      return () => subscription.remove();
+    },
+  };
+}

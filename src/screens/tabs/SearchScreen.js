@@ -1,0 +1,55 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { LinkCard } from '../../components/layout/LinkCard.js';
+import { Screen } from '../../components/layout/Screen.js';
+import { SearchField } from '../../components/search/SearchField.js';
+import { SearchResults } from '../../components/search/SearchResults.js';
+import { SearchStart } from '../../components/search/SearchStart.js';
+import { useShowToast } from '../../contexts/ToastContext.js';
+import { useChordSearch } from '../../hooks/useChordSearch.js';
+import { useOpenChord } from '../../hooks/useOpenChord.js';
+import { getChordCountError } from '../../lib/progressions/extractChords.js';
+import { createProgression } from '../../lib/progressions/progression.js';
+
+export function SearchScreen({ navigation }) {
+  const [query, setQuery] = useState('');
+  const search = useChordSearch(query);
+  const openChord = useOpenChord();
+  const showToast = useShowToast();
+
+  const openProgression = useCallback(
+    (chords) => {
+      Keyboard.dismiss();
+      const error = getChordCountError(chords.length);
+      if (error) showToast(error);
+      else navigation.navigate('Progression', { progression: createProgression(chords) });
+    },
+    [navigation, showToast],
+  );
+
+  const shapeLink = (
+    <LinkCard
+      icon="finger-print-outline"
+      label="Name a shape"
+      description="Tap the frets you are holding"
+      onPress={() => navigation.navigate('NameShape')}
+    />
+  );
+
+  return (
+    <Screen title="Search">
+      <SearchField value={query} onChangeText={setQuery} />
+      {search.query === '' ? (
+        <SearchStart header={shapeLink} onSelect={openChord} onSelectExample={setQuery} />
+      ) : (
+        <SearchResults
+          search={search}
+          sequenceLabel="Open as a progression"
+          onSelect={openChord}
+          onSelectSequence={openProgression}
+        />
+      )}
+    </Screen>
+  );
+}
