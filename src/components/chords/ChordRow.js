@@ -9,7 +9,7 @@ import {
   formatSpokenName,
 } from '../../lib/chords/chordNames.js';
 import { listVoicingLabels } from '../../lib/chords/positionLabels.js';
-import { resolveChord } from '../../lib/chords/resolveChord.js';
+import { NO_BASS_VOICING_LABEL, resolveChord } from '../../lib/chords/resolveChord.js';
 import { describeDiagram } from '../../lib/diagram/describeDiagram.js';
 import { AppText } from '../controls/AppText.js';
 import { Badge } from '../controls/Badge.js';
@@ -29,8 +29,9 @@ export const ChordRow = memo(function ChordRow({
   const accidentals = useSetting('accidentals');
   const currentTuning = useSetting('tuning');
   const tuning = reference.tuning ?? currentTuning;
-  const { position, shownReference } = resolveChord(reference, tuning);
-  const badges = [...new Set([reference.label, ...listVoicingLabels(position)])].filter(Boolean);
+  const { position, shownReference, isBassMissing } = resolveChord(reference, tuning);
+  const matchLabel = isBassMissing ? NO_BASS_VOICING_LABEL : reference.label;
+  const badges = [...new Set([matchLabel, ...listVoicingLabels(position)])].filter(Boolean);
   const label = [formatSpokenName(shownReference, accidentals), ...badges, caption]
     .filter(Boolean)
     .join(', ');

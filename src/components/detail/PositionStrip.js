@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SPACE } from '../../constants/theme.js';
 import { DiagramCard } from '../chords/DiagramCard.js';
 
-const THUMBNAIL_WIDTH = 68;
-const STRIP_HEIGHT = 100;
+const THUMBNAIL_WIDTH = 74;
+const STRIP_HEIGHT = 108;
 
 const Thumbnail = memo(function Thumbnail({ position, onSelect, ...cardProps }) {
   return (

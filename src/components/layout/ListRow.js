@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     minHeight: 56,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.sm + SPACE.xs,
   },
   texts: { flex: 1, gap: 2 },
 });

@@ -41,7 +41,7 @@ export function Screen({
         >
           {title}
         </AppText>
-        <View style={styles.trailingSlot}>{actions}</View>
+        <View style={[styles.trailingSlot, actions && styles.actions]}>{actions}</View>
       </View>
       {children}
     </View>
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    minWidth: 2 * MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
   },
+  actions: { minWidth: 2 * MIN_TOUCH_SIZE },
 });

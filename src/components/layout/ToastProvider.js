@@ -2,20 +2,20 @@ import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_STYLE, SPACE } from '../../constants/theme.js';
+import { COLUMN_STYLE, RADIUS, SPACE } from '../../constants/theme.js';
+import { useColors } from '../../contexts/ColorsContext.js';
 import { ToastContext } from '../../contexts/ToastContext.js';
 import { AppText } from '../controls/AppText.js';
-import { TextButton } from '../controls/Button.js';
-import { useCardStyle } from './Card.js';
+import { Touchable } from '../controls/Touchable.js';
 
 const TOAST_DURATION_MS = 4000;
 
-/** Clears the tab bar and the bottom bar. */
-const BOTTOM_OFFSET = 60;
+/** Clears the tab bar, or a bottom bar with a toolbar on it. */
+const BOTTOM_OFFSET = 112;
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
-  const cardStyle = useCardStyle(true);
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   const showToast = useCallback((message, action) => {
@@ -39,9 +39,17 @@ export function ToastProvider({ children }) {
       {children}
       {toast && (
         <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-          <View role="alert" style={[cardStyle, styles.toast]}>
-            <AppText style={styles.message}>{toast.message}</AppText>
-            {toast.action && <TextButton label={toast.action.label} onPress={runAction} />}
+          <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
+            <AppText color="background" style={styles.message}>
+              {toast.message}
+            </AppText>
+            {toast.action && (
+              <Touchable label={toast.action.label} style={styles.action} onPress={runAction}>
+                <AppText variant="label" color="background">
+                  {toast.action.label}
+                </AppText>
+              </Touchable>
+            )}
           </View>
         </View>
       )}
@@ -56,7 +64,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: SPACE.xxl,
     paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.card,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
+  action: { paddingHorizontal: SPACE.sm },
   message: { flex: 1, padding: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { formatChordList } from '../../lib/progressions/progressionLabels.js';
+import { formatChordCount, formatChordList } from '../../lib/progressions/progressionLabels.js';
 import { AppText } from '../controls/AppText.js';
 import { Card } from '../layout/Card.js';
 import { ListRow } from '../layout/ListRow.js';
@@ -17,7 +17,7 @@ export function ExtractionPreview({ extraction }) {
     <Card aria-live="polite">
       {chords.length > 0 ? (
         <ListRow
-          label={chords.length === 1 ? '1 chord found' : `${chords.length} chords found`}
+          label={`${formatChordCount(chords)} found`}
           description={formatChordList(chords)}
         />
       ) : (

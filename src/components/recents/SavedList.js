@@ -8,6 +8,7 @@ import { useOpenChord } from '../../hooks/useOpenChord.js';
 import { useUpdateDocument } from '../../hooks/useUpdateDocument.js';
 import { formatFrets } from '../../lib/chords/frets.js';
 import {
+  formatChordCount,
   formatChordPreview,
   formatProgressionTitle,
 } from '../../lib/progressions/progressionLabels.js';
@@ -23,11 +24,16 @@ import { DeletableRow } from './DeletableRow.js';
 function ProgressionRow({ progression }) {
   const navigation = useNavigation();
   const accidentals = useSetting('accidentals');
+  const { chords } = progression;
   return (
     <LinkCard
       icon="albums-outline"
       label={formatProgressionTitle(progression, accidentals)}
-      description={formatChordPreview(progression.chords, accidentals) || 'No chords yet'}
+      description={
+        progression.title.trim() && chords.length > 0
+          ? formatChordPreview(chords, accidentals)
+          : formatChordCount(chords)
+      }
       onPress={() => navigation.navigate('Progression', { progression })}
     />
   );

@@ -4,7 +4,8 @@ import { SPACE } from '../../constants/theme.js';
 import { TUNINGS } from '../../constants/tunings.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useSetting } from '../../contexts/StoresContext.js';
-import { getPositions } from '../../lib/chords/positions.js';
+import { resolveChord } from '../../lib/chords/resolveChord.js';
+import { matchShape } from '../../lib/search/matchShape.js';
 import { FretboardDiagram } from '../chords/FretboardDiagram.js';
 import { AppText } from '../controls/AppText.js';
 import { Card } from '../layout/Card.js';
@@ -13,6 +14,9 @@ import { ListRow } from '../layout/ListRow.js';
 const PRIVACY_STATEMENT =
   'Koa Chords collects nothing. It has no account, no ads and no analytics, and it never uses the ' +
   'internet. Your chords stay on this device unless you share a file yourself.';
+
+/** A major chord in every tuning, with a barre and root notes to point at. */
+const EXAMPLE_FRETS = [3, 2, 1, 1];
 
 const DIAGRAM_GUIDE = [
   'Vertical lines are strings and horizontal lines are frets. The thick line is the nut.',
@@ -25,7 +29,7 @@ const DIAGRAM_GUIDE = [
 export function About() {
   const { appVersion } = useServices();
   const tuning = useSetting('tuning');
-  const [examplePosition] = getPositions('G_7', tuning);
+  const { position } = resolveChord(matchShape(EXAMPLE_FRETS, tuning)[0], tuning);
   return (
     <>
       <Card>
@@ -38,7 +42,7 @@ export function About() {
         </AppText>
         <View style={styles.example}>
           <FretboardDiagram
-            position={examplePosition}
+            position={position}
             tuning={tuning}
             width={140}
             stringLabels={TUNINGS[tuning].stringNames}

@@ -34,7 +34,7 @@ const COSTS = {
   // The barre lies across string 1 although another finger frets that string.
   barreUnderFirstString: 4,
   // The barre covers three strings and must keep clear of an open string 4.
-  barreBesideOpenString: 8,
+  barreBesideOpenString: 14,
   // The strings alternate between two neighbouring frets, where four fingers interlock with ease.
   barreUnderAlternatingFrets: 14,
 };

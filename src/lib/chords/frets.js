@@ -1,8 +1,8 @@
 import { MUTED_FRET, OPEN_FRET } from '../../constants/fretboard.js';
 
-/** Formats `frets` with "x" for a muted string: "x 2 3 2". */
-export function formatFrets(frets, separator = ' ') {
-  return frets.map((fret) => (fret === MUTED_FRET ? 'x' : fret)).join(separator);
+/** Formats `frets` with "x" for a muted string: "x-2-3-2". */
+export function formatFrets(frets) {
+  return frets.map((fret) => (fret === MUTED_FRET ? 'x' : fret)).join('-');
 }
 
 /** Converts one fret number or "x" to its value in a `frets` array. */

@@ -10,7 +10,7 @@ export function listVoicingLabels({ isStretch, isRootless }) {
   return [isStretch && STRETCH_LABEL, isRootless && ROOTLESS_LABEL].filter(Boolean);
 }
 
-/** Formats "Position 2 of 9", or "Voicing 2 0 2 0" for a voicing outside the pager. */
+/** Formats "Position 2 of 9", or "Voicing 2-0-2-0" for a voicing outside the pager. */
 export function formatPositionLabel(position, positionCount) {
   return position.index === null
     ? `Voicing ${formatFrets(position.frets)}`

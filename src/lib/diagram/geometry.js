@@ -22,11 +22,12 @@ const BOARD_TOP = 19;
 const LINE_WIDTH = 1;
 const NUT_HEIGHT = 3.5;
 const DOT_RADIUS = 8.5;
+const BARRE_ARC_HEIGHT = 6;
 const MARKER_RADIUS = 3.8;
 const MARKER_Y = 8;
 const BASE_FRET_LABEL_X = 8;
 const STRING_LABEL_Y = BOARD_TOP + BOARD_HEIGHT + 9;
-const FONT_SIZES = { finger: 11, baseFret: 11, stringLabel: 8 };
+const FONT_SIZES = { finger: 11, baseFret: 12, stringLabel: 8 };
 
 const STRING_LINES = Array.from({ length: STRING_COUNT }, (_, columnIndex) => ({
   x: BOARD_LEFT + columnIndex * STRING_SPACING - LINE_WIDTH / 2,
@@ -67,6 +68,16 @@ function buildBarreRectangle({ barre, baseFret }, stringXs) {
   };
 }
 
+/** The arc rests on the barre. At fret 1 it goes above the nut, as in printed charts. */
+function buildBarreArc(barreRectangle, barreFret) {
+  return {
+    x: barreRectangle.x + DOT_RADIUS,
+    y: barreFret === 1 ? NUT.y - NUT_HEIGHT : barreRectangle.y,
+    width: barreRectangle.width - 2 * DOT_RADIUS,
+    height: BARRE_ARC_HEIGHT,
+  };
+}
+
 function buildBaseFretLabel(baseFret) {
   return {
     x: BASE_FRET_LABEL_X,
@@ -89,6 +100,8 @@ export function buildDiagramGeometry(position, { tuning, leftHanded, stringLabel
     (_, stringIndex) => BOARD_LEFT + getStringColumn(stringIndex, leftHanded) * STRING_SPACING,
   );
 
+  const barre = position.barre ? buildBarreRectangle(position, stringXs) : null;
+
   const buildMarkers = (markedFret) =>
     stringXs
       .filter((_, stringIndex) => frets[stringIndex] === markedFret)
@@ -108,7 +121,8 @@ export function buildDiagramGeometry(position, { tuning, leftHanded, stringLabel
     height: stringLabels.length > 0 ? LABELLED_DIAGRAM_HEIGHT : DIAGRAM_HEIGHT,
     nut: baseFret === 1 ? NUT : null,
     baseFretLabel: baseFret === 1 ? null : buildBaseFretLabel(baseFret),
-    barre: position.barre ? buildBarreRectangle(position, stringXs) : null,
+    barre,
+    barreArc: barre && buildBarreArc(barre, position.barre.fret),
     dots: frets.flatMap((fret, stringIndex) =>
       fret > OPEN_FRET ? buildDot(fret, stringIndex) : [],
     ),

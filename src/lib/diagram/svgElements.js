@@ -1,7 +1,6 @@
 import { GRID_LINES } from './geometry.js';
 
 const MARKER_STROKE_WIDTH = 1.3;
-const BARRE_ARC_HEIGHT = 5;
 const BARRE_ARC_STROKE_WIDTH = 1.8;
 export const BARRE_OPACITY = 0.38;
 
@@ -30,13 +29,18 @@ function createStroke(pathData, stroke, strokeWidth) {
   return { tag: 'path', attributes };
 }
 
-function createBarreElements(barre, color) {
-  const radius = barre.height / 2;
-  const arcWidth = barre.width - 2 * radius;
-  const arcPath = `M${barre.x + radius} ${barre.y}q${arcWidth / 2} ${-2 * BARRE_ARC_HEIGHT} ${arcWidth} 0`;
+function createBarreElements({ barre, barreArc }, color) {
+  const { x, y, width, height } = barreArc;
   return [
-    { tag: 'rect', attributes: { ...barre, rx: radius, fill: color, fillOpacity: BARRE_OPACITY } },
-    createStroke(arcPath, color, BARRE_ARC_STROKE_WIDTH),
+    {
+      tag: 'rect',
+      attributes: { ...barre, rx: barre.height / 2, fill: color, fillOpacity: BARRE_OPACITY },
+    },
+    createStroke(
+      `M${x} ${y}q${width / 2} ${-2 * height} ${width} 0`,
+      color,
+      BARRE_ARC_STROKE_WIDTH,
+    ),
   ];
 }
 
@@ -73,7 +77,7 @@ export function buildSvgElements(geometry, { colors, fontFamily }) {
     nut && { tag: 'rect', attributes: { ...nut, fill: colors.text } },
     baseFretLabel && createText(baseFretLabel, colors.text),
     markerPath && createStroke(markerPath, colors.secondaryText, MARKER_STROKE_WIDTH),
-    ...(barre ? createBarreElements(barre, colors.accent) : []),
+    ...(barre ? createBarreElements(geometry, colors.accent) : []),
     ...dots.map(createDot),
     ...dots.map((dot) => createText(dot, colors.onAccent)),
     ...stringLabels.map((label) => createText(label, colors.text)),

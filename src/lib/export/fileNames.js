@@ -18,6 +18,6 @@ export function buildFileName(title, extension) {
 /** Builds "Fmaj7_pos1.mid", or "D7_2-0-2-0.mid" for a voicing outside the pager. */
 export function buildPositionFileName(displayName, position, extension) {
   const positionText =
-    position.index === null ? formatFrets(position.frets, '-') : `pos${position.index}`;
+    position.index === null ? formatFrets(position.frets) : `pos${position.index}`;
   return buildFileName(`${displayName}_${positionText}`, extension);
 }

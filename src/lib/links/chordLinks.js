@@ -17,7 +17,7 @@ export function buildChordUrl({ chordId, positionIndex, rootName, bassName, fret
     pos: positionIndex,
     root: rootName && convertAccidentalsToAscii(rootName),
     bass: bassName && convertAccidentalsToAscii(bassName),
-    frets: frets && formatFrets(frets, '-'),
+    frets: frets && formatFrets(frets),
   };
   const query = Object.entries(parameters)
     .filter(([, value]) => value)

@@ -3,6 +3,10 @@ import { getCapoFret } from './easiestKey.js';
 
 const PREVIEW_CHORD_COUNT = 6;
 
+export function formatChordCount(chords) {
+  return chords.length === 1 ? '1 chord' : `${chords.length} chords`;
+}
+
 export function formatChordList(chords, accidentals) {
   return chords.map((chord) => formatChordName(chord, accidentals)).join(' · ');
 }

@@ -30,7 +30,7 @@ export function SearchScreen({ navigation }) {
 
   const shapeLink = (
     <LinkCard
-      icon="finger-print-outline"
+      icon="hand-left-outline"
       label="Name a shape"
       description="Tap the frets you are holding"
       onPress={() => navigation.navigate('NameShape')}
