@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+import { listChordIds } from '../../../src/lib/chords/catalog.js';
+import { getPositions } from '../../../src/lib/chords/positions.js';
+import { resolveProgression } from '../../../src/lib/progressions/resolveProgression.js';
+import { getHandMovement } from '../../../src/lib/progressions/smoothChanges.js';
+
+function resolveSmoothPositions(chords) {
+  return resolveProgression(chords, { hasSmoothChanges: true, tuning: 'highG' }).map(
+    ({ position }) => position,
+  );
+}
+
+function sumMovement(positions) {
+  return positions
+    .slice(1)
+    .reduce((total, position, index) => total + getHandMovement(positions[index], position), 0);
+}
+
+function listAllPaths(chordIds) {
+  return chordIds.reduce(
+    (paths, chordId) =>
+      paths.flatMap((path) =>
+        getPositions(chordId, 'highG').map((position) => [...path, position]),
+      ),
+    [[]],
+  );
+}
+
+test('the total movement equals the brute-force optimum', () => {
+  const progressions = fc.array(fc.constantFrom(...listChordIds()), { maxLength: 4 });
+  const property = fc.property(progressions, (chordIds) => {
+    const positions = resolveSmoothPositions(chordIds.map((chordId) => ({ chordId })));
+    expect(sumMovement(positions)).toBe(Math.min(...listAllPaths(chordIds).map(sumMovement)));
+  });
+  fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+describe('with a voicing that the player chose', () => {
+  const positions = resolveSmoothPositions([
+    { chordId: 'C_maj', frets: [9, 7, 8, 7] },
+    { chordId: 'F_maj' },
+  ]);
+
+  test('that voicing is kept', () => {
+    expect(positions[0].frets).toEqual([9, 7, 8, 7]);
+  });
+
+  test('the next chord moves close to it', () => {
+    expect(positions[1].frets).toEqual([10, 9, 8, 8]);
+  });
+});
