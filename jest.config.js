@@ -4,6 +4,15 @@ const NODE_TEST_DIRECTORIES = ['lib', 'build', 'e2e'];
 const TRANSPILED_PACKAGE_PATTERN =
   '(@?react-native|@?expo|@react-navigation|@gorhom|react-error-boundary|standard-navigation)';
 
+// Metro bundles the source of these packages. Their CommonJS builds have no usable worklets.
+const SOURCE_ENTRY_POINTS = {
+  '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
 function createNodeProject(directory) {
   return {
     displayName: directory,
@@ -20,6 +29,7 @@ function createPlatformProject(platform) {
     testPathIgnorePatterns: NODE_TEST_DIRECTORIES.map(
       (directory) => `<rootDir>/test/${directory}/`,
     ),
+    moduleNameMapper: SOURCE_ENTRY_POINTS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeMocks.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGE_PATTERN})`],
   };

@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
@@ -69,7 +69,7 @@ function SheetContent({ title, actions, closeSheet }) {
   const runAction = (action) => closeSheet() && action.onPress();
 
   return (
-    <BottomSheetScrollView>
+    <BottomSheetView>
       <View aria-modal style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
         <View style={styles.heading}>
           <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
@@ -81,7 +81,7 @@ function SheetContent({ title, actions, closeSheet }) {
           <ListRow key={action.label} {...action} onPress={() => runAction(action)} />
         ))}
       </View>
-    </BottomSheetScrollView>
+    </BottomSheetView>
   );
 }
 

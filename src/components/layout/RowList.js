@@ -1,10 +1,16 @@
 import { useEffect, useRef } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACE } from '../../constants/theme.js';
 
-function renderSpaced(element) {
-  return element ? <View style={styles.spaced}>{element}</View> : null;
+function listSectionItems({ key, heading, data, getKey, renderRow }) {
+  const rowItems = data.map((entry, index) => ({
+    key: `${key} ${getKey(entry, index)}`,
+    renderContent: () => renderRow(entry),
+  }));
+  return heading && data.length > 0
+    ? [{ key, renderContent: () => heading }, ...rowItems]
+    : rowItems;
 }
 
 /**
@@ -15,23 +21,20 @@ export function RowList({ sections, header, emptyMessage, scrollResetKey }) {
   const listRef = useRef(null);
 
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <SectionList
+    <FlatList
       ref={listRef}
-      sections={sections
-        .filter(({ data }) => data.length > 0)
-        .map((section) => ({ ...section, keyExtractor: section.getKey }))}
-      renderSectionHeader={({ section }) => renderSpaced(section.heading)}
-      renderItem={({ item, section }) => renderSpaced(section.renderRow(item))}
-      ListHeaderComponent={renderSpaced(header)}
+      data={sections.flatMap(listSectionItems)}
+      renderItem={({ item }) => <View style={styles.item}>{item.renderContent()}</View>}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.item}
       ListEmptyComponent={emptyMessage}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      initialNumToRender={7}
+      maxToRenderPerBatch={2}
       windowSize={3}
-      stickySectionHeadersEnabled={false}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -42,5 +45,5 @@ export function RowList({ sections, header, emptyMessage, scrollResetKey }) {
 
 const styles = StyleSheet.create({
   content: { ...COLUMN_STYLE, paddingTop: SPACE.xs, paddingBottom: SPACE.xxl },
-  spaced: { paddingBottom: SPACE.sm },
+  item: { paddingBottom: SPACE.sm },
 });
