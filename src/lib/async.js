@@ -14,16 +14,16 @@ export async function ignoreFailure(operation) {
   }
 }
 
-/** Maps `items`, and yields to the event loop whenever a time slice is used up. */
+/** Maps `items` in short time slices, each in its own turn of the event loop. */
 export async function mapInTimeSlices(items, mapItem) {
   const results = [];
-  let sliceStartTime = performance.now();
+  let sliceEndTime = -Infinity;
   for (const item of items) {
-    results.push(mapItem(item));
-    if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
+    if (performance.now() >= sliceEndTime) {
       await waitMs(0);
-      sliceStartTime = performance.now();
+      sliceEndTime = performance.now() + TIME_SLICE_MS;
     }
+    results.push(mapItem(item));
   }
   return results;
 }

@@ -26,7 +26,9 @@ const DELETE_PROMPT = {
 export function ProgressionScreen() {
   const { progression, isSaved, setProgression, saveProgression, deleteProgression } =
     useProgression();
-  const { chords, hasSmoothChanges, tempoBpm } = progression;
+  const { tempoBpm } = progression;
+  // The controls answer an edit at once, and the diagrams follow in an interruptible render.
+  const { chords, hasSmoothChanges } = useDeferredValue(progression);
   const tuning = useSetting('tuning');
   const steps = useMemo(
     () => resolveProgression(chords, { hasSmoothChanges, tuning }),
@@ -82,7 +84,7 @@ export function ProgressionScreen() {
   return (
     <Screen hasBackButton title="Progression" actions={actions}>
       <ProgressionGrid
-        steps={useDeferredValue(steps)}
+        steps={steps}
         highlightedIndex={playingIndex ?? selectedIndex}
         header={titleField}
         footer={<ProgressionTools progression={progression} onChange={setProgression} />}

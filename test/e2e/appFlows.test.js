@@ -30,7 +30,11 @@ afterEach(async () => {
 async function openApp(urlPath, pageOptions) {
   externalUrls = [];
   pageErrors = [];
-  page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...pageOptions });
+  page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    ...pageOptions,
+  });
   page.on('pageerror', (error) => pageErrors.push(error.message));
   await page.route(
     (url) => url.origin !== server.origin,
@@ -59,10 +63,22 @@ async function downloadExport(actionLabel) {
 
 async function swipeLeft(locator) {
   const { y, height } = await locator.boundingBox();
-  await page.mouse.move(300, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(60, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, x) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: y + height / 2 }] });
+  await dispatchTouch('touchStart', 300);
+  for (let x = 280; x >= 60; x -= 20) await dispatchTouch('touchMove', x);
+  await dispatchTouch('touchEnd', 60);
+}
+
+/** Runs in the page, and records the duration of any audio that starts to play. */
+function recordPlayback() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function playAndRecord() {
+    return play.call(this).then(() => {
+      window.playedSeconds = this.duration;
+    });
+  };
 }
 
 test('acceptance check 10: browsing, search, audio and export work offline', async () => {
@@ -73,10 +89,9 @@ test('acceptance check 10: browsing, search, audio and export work offline', asy
   await findControl('Search tab').click();
   await findControl('Search chords').fill('F maj7');
   await findControl('F major seven').click();
-  await Promise.all([
-    page.waitForResponse((response) => response.request().resourceType() === 'media'),
-    findControl('Play').click(),
-  ]);
+  await page.evaluate(recordPlayback);
+  await findControl('Play').click();
+  await page.waitForFunction(() => window.playedSeconds > 1.5);
   const midiBytes = await downloadExport('MIDI file');
 
   expect(readMidiFile(midiBytes).listEvents('noteOn')).toHaveLength(4);

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk.js';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,7 +8,6 @@ import { useGridLayout } from '../../hooks/useGridLayout.js';
 import { areFretsEqual, formatFrets } from '../../lib/chords/frets.js';
 import { listVoicingLabels } from '../../lib/chords/positionLabels.js';
 import { groupByBaseFret, listVoicingFilters } from '../../lib/chords/voicingGroups.js';
-import { splitIntoRows } from '../../lib/splitIntoRows.js';
 import { Chip, ChipBar } from '../controls/Chip.js';
 import { SectionHeading } from '../layout/SectionHeading.js';
 import { DiagramCard } from './DiagramCard.js';
@@ -19,7 +19,7 @@ export function VoicingGrid({ voicings, tuning, selectedFrets, onSelect }) {
   const filters = listVoicingFilters(voicings);
   const sections = groupByBaseFret(filters[filterIndex].voicings).map((group) => ({
     key: `Fret ${group.baseFret}`,
-    data: splitIntoRows(group.voicings, columnCount),
+    data: chunk(group.voicings, columnCount),
   }));
 
   const renderCard = (voicing) => (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +20,8 @@ export function Screen({
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // The content mounts in a second, interruptible render, so the tap that opens it fits in a frame.
+  const isContentMounted = useDeferredValue(true, false);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <View
@@ -43,7 +46,7 @@ export function Screen({
         </AppText>
         <View style={[styles.trailingSlot, actions && styles.actions]}>{actions}</View>
       </View>
-      {children}
+      {isContentMounted && children}
     </View>
   );
 }

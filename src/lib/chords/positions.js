@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { HAND_FRET_COUNT, WINDOW_FRET_COUNT } from '../../constants/fretboard.js';
 import { getChordById, getChordQuality } from './catalog.js';
 import { createPosition } from './createPosition.js';
@@ -50,16 +52,11 @@ export function createPositions(chord, shapes, tuning) {
 }
 
 function createCachedGetter(selectShapes) {
-  const cache = new Map();
-  return (chordId, tuning = 'highG') => {
-    const cacheKey = `${chordId} ${tuning}`;
-    if (!cache.has(cacheKey)) {
-      const chord = getChordById(chordId);
-      if (!chord) return [];
-      cache.set(cacheKey, createPositions(chord, selectShapes(chord, tuning), tuning));
-    }
-    return cache.get(cacheKey);
-  };
+  function generatePositions(chordId, tuning = 'highG') {
+    const chord = getChordById(chordId);
+    return chord ? createPositions(chord, selectShapes(chord, tuning), tuning) : [];
+  }
+  return memoize(generatePositions, (chordId, tuning) => `${chordId} ${tuning}`);
 }
 
 /** `getPositions(chordId, tuning)` returns the easiest voicings, at most MAX_POSITION_COUNT. */

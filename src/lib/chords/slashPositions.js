@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { MUTED_FRET } from '../../constants/fretboard.js';
 import { TUNINGS } from '../../constants/tunings.js';
 import { getChordById } from './catalog.js';
@@ -13,8 +15,6 @@ import {
 // Strings 4 and 3.
 const BASS_STRING_INDEXES = [0, 1];
 
-const cache = new Map();
-
 function hasBassNote(frets, bassPitchClass, tuning) {
   const { openMidiNotes } = TUNINGS[tuning];
   return BASS_STRING_INDEXES.some(
@@ -24,7 +24,9 @@ function hasBassNote(frets, bassPitchClass, tuning) {
   );
 }
 
-function generateSlashPositions(chord, bassPitchClass, tuning) {
+function generateSlashPositions(chordId, bassName, tuning) {
+  const chord = getChordById(chordId);
+  const bassPitchClass = getNotePitchClass(bassName);
   const hasBass = (frets) => hasBassNote(frets, bassPitchClass, tuning);
   const isBassLowest = (frets) =>
     getPitchClass(Math.min(...getMidiNotes(frets, tuning))) === bassPitchClass;
@@ -39,19 +41,10 @@ function generateSlashPositions(chord, bassPitchClass, tuning) {
 }
 
 /**
- * Returns the `positions` of a chord with `bassName` on string 4 or 3, which may be none.
- * `defaultPosition` is the first in which the bass is the lowest pitch, or else the first.
+ * `getSlashPositions(chordId, bassName, tuning)` returns the `positions` with the bass on string 4
+ * or 3, if any. `defaultPosition` is the first in which it is the lowest pitch, or else the first.
  */
-export function getSlashPositions(chordId, bassName, tuning) {
-  const cacheKey = `${chordId} ${bassName} ${tuning}`;
-  if (!cache.has(cacheKey)) {
-    cache.set(
-      cacheKey,
-      generateSlashPositions(getChordById(chordId), getNotePitchClass(bassName), tuning),
-    );
-  }
-  return cache.get(cacheKey);
-}
+export const getSlashPositions = memoize(generateSlashPositions, (...parts) => parts.join(' '));
 
 /** Lists all voicings of a chord reference: for a slash chord, those with its bass if any has it. */
 export function listReferenceVoicings({ chordId, bassName }, tuning) {

@@ -1,4 +1,4 @@
-import escapeHtml from 'escape-html';
+import escapeHtml from 'lodash/escape.js';
 
 import { buildSvgElements } from './svgElements.js';
 

@@ -1,4 +1,4 @@
-import escapeHtml from 'escape-html';
+import escapeHtml from 'lodash/escape.js';
 
 import { HANDOUT_MARGIN_POINTS } from '../../constants/export.js';
 import { FONT_FAMILIES, THEME_COLORS } from '../../constants/theme.js';
@@ -15,23 +15,32 @@ import { spellChordTones } from '../chords/spelling.js';
 import { buildDiagramGeometry } from '../diagram/geometry.js';
 import { renderSvgMarkup } from '../diagram/svgMarkup.js';
 
+// A song gets large diagrams and a chart gets many. Heights are in points.
+const LAYOUTS = [
+  { maxChordCount: 12, columnCount: 4, diagramHeight: 144 },
+  { maxChordCount: Infinity, columnCount: 5, diagramHeight: 114 },
+];
+
 function renderFontFace({ family, base64 }) {
   return `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${base64}); }`;
 }
 
 // A figure is an inline block because no print engine splits a line box across pages, whereas
 // WebKit ignores break-inside on grid and flex items.
-function renderStyles(paperSize) {
+function renderStyles(paperSize, chordCount) {
+  const { columnCount, diagramHeight } = LAYOUTS.find(
+    ({ maxChordCount }) => chordCount <= maxChordCount,
+  );
   return `
     @page { size: ${paperSize.cssName}; margin: ${HANDOUT_MARGIN_POINTS}pt; }
     body { margin: 0; color: #000; background: #fff; font: 11pt ${FONT_FAMILIES.regular}, sans-serif; }
     header { padding-bottom: 8pt; border-bottom: 1pt solid #000; }
     h1, h2 { margin: 0; font: 22pt ${FONT_FAMILIES.heavy}, sans-serif; overflow-wrap: anywhere; }
-    h2 { font-size: 14pt; }
+    h2 { font-size: 13pt; }
     p { margin: 2pt 0 0; }
-    figure { display: inline-block; width: 25%; margin: 0; padding-top: 12pt; text-align: center;
-      vertical-align: top; break-inside: avoid; }
-    svg { display: block; width: 96pt; height: 117pt; margin: 2pt auto 0; }
+    figure { display: inline-block; width: ${100 / columnCount}%; margin: 0; padding-top: 12pt;
+      text-align: center; vertical-align: top; break-inside: avoid; }
+    svg { display: block; width: 92%; height: ${diagramHeight}pt; margin: 2pt auto 0; }
     figcaption { height: 12pt; font-size: 8pt; }`;
 }
 
@@ -75,7 +84,7 @@ export async function renderHandoutHtml({ title, note, chords }, { settings, pap
   <head>
     <meta charset="utf-8">
     <title>${escapeHtml(title)}</title>
-    <style>${fonts.map(renderFontFace).join('')}${renderStyles(paperSize)}</style>
+    <style>${fonts.map(renderFontFace).join('')}${renderStyles(paperSize, chords.length)}</style>
   </head>
   <body>
     <header>

@@ -1,10 +1,11 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import {
   MAX_PROGRESSION_CHORD_COUNT,
   MAX_SONG_LENGTH,
   MAX_TITLE_LENGTH,
 } from '../../constants/progressions.js';
 import { getChordKey } from '../chords/references.js';
-import { removeDuplicates } from '../removeDuplicates.js';
 import { readSongSymbols } from './readSongSymbols.js';
 
 function createRefusal(error) {
@@ -28,7 +29,7 @@ export function extractChords(text) {
     return createRefusal(`This text is longer than ${limit} characters. Paste one song at a time.`);
   }
   const { chords, unrecognizedSymbols } = readSongSymbols(text);
-  const distinctChords = removeDuplicates(chords, getChordKey);
+  const distinctChords = uniqBy(chords, getChordKey);
   const error = getChordCountError(distinctChords.length);
   return error ? createRefusal(error) : { chords: distinctChords, unrecognizedSymbols };
 }

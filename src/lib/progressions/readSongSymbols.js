@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize.js';
+
 import { normalizeText } from '../search/normalizeText.js';
 import { parseChordName } from '../search/parseChordName.js';
 import { readToken, SECTION_WORD_PATTERN } from './songTokens.js';
@@ -38,9 +40,10 @@ function isIgnoredLine(line) {
 
 /** Returns the token readings of the chord symbols in `line`, which are none for lyrics. */
 function readLine(line, readTokens) {
-  const bracketedReadings = (line.match(BRACKETED_PATTERN) ?? [])
-    .filter((text) => !SECTION_WORD_PATTERN.test(text))
-    .flatMap(readTokens);
+  const bracketedTexts = line.match(BRACKETED_PATTERN) ?? [];
+  const bracketedReadings = readTokens(
+    bracketedTexts.filter((text) => !SECTION_WORD_PATTERN.test(text)).join(''),
+  );
   if (bracketedReadings.some(({ chords }) => chords.length > 0)) return bracketedReadings;
 
   const plainText = line
@@ -64,19 +67,15 @@ function readLine(line, readTokens) {
  * included, and the distinct symbols that stand where a chord should but name none.
  */
 export function readSongSymbols(text) {
-  const readingsByToken = new Map();
-  const readTokens = (tokensText) =>
-    splitTokens(tokensText).map((token) => {
-      if (!readingsByToken.has(token)) readingsByToken.set(token, readToken(token));
-      return readingsByToken.get(token);
-    });
+  // Songs repeat their words and lines.
+  const readCachedToken = memoize(readToken);
+  const readTokens = (tokensText) => splitTokens(tokensText).map((token) => readCachedToken(token));
+  const readCachedLine = memoize((line) => (isIgnoredLine(line) ? [] : readLine(line, readTokens)));
 
   const readings = normalizeText(text)
     .replace(MARKUP_PATTERN, ' ')
     .split(LINE_BREAK_PATTERN)
-    .map((line) => line.trim())
-    .filter((line) => !isIgnoredLine(line))
-    .flatMap((line) => readLine(line, readTokens));
+    .flatMap((line) => readCachedLine(line.trim()));
 
   return {
     chords: readings.flatMap((reading) => reading.chords),

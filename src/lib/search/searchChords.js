@@ -1,8 +1,9 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import { STRING_COUNT } from '../../constants/fretboard.js';
 import { formatChordName } from '../chords/chordNames.js';
 import { getChordKey } from '../chords/references.js';
 import { readSongSymbols } from '../progressions/readSongSymbols.js';
-import { removeDuplicates } from '../removeDuplicates.js';
 import { matchClosestName, matchName, matchQualityOnAllRoots } from './matchName.js';
 import { matchNotes } from './matchNotes.js';
 import { getShapeError, matchShape, parseFretList } from './matchShape.js';
@@ -74,7 +75,7 @@ function findMatches(text, tuning) {
  * a `displayName` and, where the match needs explaining, a `label`.
  */
 export function searchChords(query, { accidentals = 'flat', tuning = 'highG' } = {}) {
-  return removeDuplicates(findMatches(normalizeQuery(query), tuning), getChordKey)
+  return uniqBy(findMatches(normalizeQuery(query), tuning), getChordKey)
     .slice(0, MAX_RESULT_COUNT)
     .map((match) => ({ displayName: formatChordName(match, accidentals), ...match }));
 }

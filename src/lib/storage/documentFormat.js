@@ -1,4 +1,4 @@
-import isDeepEqual from 'fast-deep-equal';
+import isEqual from 'lodash/isEqual.js';
 import { Allow, parse as parsePartialJson } from 'partial-json';
 import * as v from 'valibot';
 
@@ -39,6 +39,6 @@ export function decodeDocument(text, schema) {
     return { data: v.parse(schema, undefined), version: FORMAT_VERSION, isLossless: true };
   const { version, data: storedData, isTruncated } = parseEnvelope(text);
   const data = v.parse(schema, storedData);
-  const isLossless = !isTruncated && version === FORMAT_VERSION && isDeepEqual(data, storedData);
+  const isLossless = !isTruncated && version === FORMAT_VERSION && isEqual(data, storedData);
   return { data, version, isLossless };
 }

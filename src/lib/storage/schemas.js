@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy.js';
 import * as v from 'valibot';
 
 import { MAX_FRET, MUTED_FRET, STRING_COUNT } from '../../constants/fretboard.js';
@@ -7,7 +8,6 @@ import { TUNING_IDS } from '../../constants/tunings.js';
 import { getChordById } from '../chords/catalog.js';
 import { getNotePitchClass, NOTE_NAME_PATTERN } from '../chords/notes.js';
 import { getChordKey } from '../chords/references.js';
-import { removeDuplicates } from '../removeDuplicates.js';
 import { getFavouriteKey } from './favourites.js';
 import { MAX_RECENT_COUNT } from './recents.js';
 
@@ -32,7 +32,7 @@ function createListSchema(entrySchema) {
 function createKeyedListSchema(entrySchema, getKey) {
   return v.pipe(
     createListSchema(entrySchema),
-    v.transform((entries) => removeDuplicates(entries, getKey)),
+    v.transform((entries) => uniqBy(entries, getKey)),
   );
 }
 

@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import { NOTE_NAMES } from '../../constants/notes.js';
 import { getChordById, getChordQuality } from '../chords/catalog.js';
 import {
@@ -9,7 +11,6 @@ import {
 import { convertAccidentalsToAscii, convertAccidentalsToWords } from '../chords/notes.js';
 import { getChordKey } from '../chords/references.js';
 import { buildChordUrl } from '../links/chordLinks.js';
-import { removeDuplicates } from '../removeDuplicates.js';
 
 // Spotlight ranks an app's items by a hint from 0 to 100, highest first.
 const MAX_RANKING_HINT = 100;
@@ -45,7 +46,7 @@ export function buildIndexEntry(chordId, accidentals) {
 /** Builds launcher shortcuts for `recents` and then for the most common chords. */
 export function buildShortcuts(recents, accidentals) {
   const references = [...recents, ...MOST_COMMON_CHORD_IDS.map((chordId) => ({ chordId }))];
-  return removeDuplicates(references, getChordKey).map((reference) => ({
+  return uniqBy(references, getChordKey).map((reference) => ({
     id: getChordKey(reference),
     url: buildChordUrl(reference),
     title: formatChordName(reference, accidentals),
