@@ -21,7 +21,7 @@ export const QUALITY_ROWS = [
   ['m6',       'm6',         '1 ♭3 5 6',              'minor',      'minor sixth',                        ['min6', '-6']],
   ['9',        '9',          '1 3 (5) ♭7 9',          'dominant',   'dominant ninth',                     ['dom9']],
   ['add9',     'add9',       '1 3 5 9',               'major',      'added ninth',                        ['add2', '2']],
-  ['m7b5',     'm7♭5',       '1 ♭3 ♭5 ♭7',            'diminished', 'minor seventh flat five',            ['ø', 'ø7', 'm7-5', 'min7♭5']],
+  ['m7b5',     'm7♭5',       '1 ♭3 ♭5 ♭7',            'diminished', 'minor seventh flat five',            ['ø', 'ø7', 'm7-5', 'half-dim']],
   ['7sus4',    '7sus4',      '1 4 5 ♭7',              'suspended',  'seventh suspended fourth',           ['7sus']],
   ['5',        '5',          '1 5',                   'major',      'fifth',                              ['no3']],
   ['m9',       'm9',         '1 ♭3 (5) ♭7 9',         'minor',      'minor ninth',                        ['min9', '-9']],

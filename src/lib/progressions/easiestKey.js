@@ -1,8 +1,11 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 import { mapInTimeSlices } from '../async.js';
 import { getShapeDifficulty } from '../chords/difficulty.js';
 import { getPitchClass } from '../chords/notes.js';
-import { getPositions } from '../chords/positions.js';
-import { transposeChordId } from './transposeChords.js';
+import { getChordKey, pickChordFields } from '../chords/references.js';
+import { resolveChord } from '../chords/resolveChord.js';
+import { transposeChords } from './transposeChords.js';
 
 // Nearest first, because the first wins a tie.
 const TRANSPOSITIONS = [0, -1, 1, -2, 2, -3, 3, -4, 4, -5, 5, -6];
@@ -12,11 +15,13 @@ const MAX_CAPO_FRET = 5;
 
 /** Resolves to the transposition, in semitones, that gives `chords` the easiest first positions. */
 export async function findEasiestKey(chords, tuning) {
-  const chordIds = new Set(chords.map(({ chordId }) => chordId));
-  const difficultyRows = await mapInTimeSlices(chordIds, (chordId) =>
+  const difficultyRows = await mapInTimeSlices(uniqBy(chords, getChordKey), (chord) =>
     TRANSPOSITIONS.map((semitones) => {
-      const [firstPosition] = getPositions(transposeChordId(chordId, semitones), tuning);
-      return getShapeDifficulty(firstPosition.frets);
+      const [reference] = transposeChords(
+        [{ ...pickChordFields(chord), positionIndex: 1 }],
+        semitones,
+      );
+      return getShapeDifficulty(resolveChord(reference, tuning).position.frets);
     }),
   );
   const totals = TRANSPOSITIONS.map((_, index) =>

@@ -8,7 +8,7 @@ import {
 import { getChordKey } from '../chords/references.js';
 import { readSongSymbols } from './readSongSymbols.js';
 
-function createRefusal(error) {
+function createErrorResult(error) {
   return { chords: [], unrecognizedSymbols: [], error };
 }
 
@@ -26,12 +26,14 @@ export function getChordCountError(chordCount) {
 export function extractChords(text) {
   if (text.length > MAX_SONG_LENGTH) {
     const limit = MAX_SONG_LENGTH.toLocaleString('en-US');
-    return createRefusal(`This text is longer than ${limit} characters. Paste one song at a time.`);
+    return createErrorResult(
+      `This text is longer than ${limit} characters. Paste one song at a time.`,
+    );
   }
   const { chords, unrecognizedSymbols } = readSongSymbols(text);
   const distinctChords = uniqBy(chords, getChordKey);
   const error = getChordCountError(distinctChords.length);
-  return error ? createRefusal(error) : { chords: distinctChords, unrecognizedSymbols };
+  return error ? createErrorResult(error) : { chords: distinctChords, unrecognizedSymbols };
 }
 
 /** Returns the text of a ChordPro title directive, or an empty string. */

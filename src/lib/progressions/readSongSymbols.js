@@ -1,65 +1,54 @@
+import flatMap from 'lodash/flatMap.js';
 import memoize from 'lodash/memoize.js';
 
 import { normalizeText } from '../search/normalizeText.js';
-import { parseChordName } from '../search/parseChordName.js';
-import { readToken, SECTION_WORD_PATTERN } from './songTokens.js';
+import { isAnnotationLine, splitSongLines } from './songLines.js';
+import { INSTRUCTION_WORD_PATTERN, readToken, SCORES, splitTokens } from './songTokens.js';
 
-// Repetition in these patterns is bounded or stops at the next opening bracket, so that matching
-// takes linear time.
-const LINE_BREAK_PATTERN = /[\n\r\v\f\u0085\u2028\u2029]+/;
-const MARKUP_PATTERN = /\{[^{}\n\r]*\}|\[\/?(ch|tab)\]/g;
-const METADATA_LINE_PATTERN =
-  /^(#|(title|artist|album|author|by|key|tuning|tempo|time|strum|strumming|pattern)( \w{1,12})? ?[:=]|(key|tuning|capo)\b[^[]*$)/i;
-const TABLATURE_LINE_PATTERN = /^[a-g][#b]? {0,3}[|:]{0,2}[-\d|hpx/\\~() ]{6,}$/i;
-const STRUM_PATTERN_LINE_PATTERN = /^(?=.*u)[dux\s,|/-]+$/i;
-const LEADING_LABEL_PATTERN = /^[a-z][a-z -]{2,20}( ?\d{1,2})?:(?!\|)/i;
-const BRACKETED_PATTERN = /\[[^[\]]*\]/g;
-const PARENTHESIZED_CHORD_PATTERN = /\([A-H][^()\s]*\)/g;
-const REMARK_PATTERN = /(^|\s)\([a-z]{3}[a-z ,]*\)/g;
-// One space between a root and its quality, as in "C maj7" or "Am7 (b5)".
-const SPACED_QUALITY_PATTERN =
-  /\b([A-H][#b]?m?\d{0,2}) (?=(major|minor|flat|sharp|(maj|min|dim|aug|sus|add|m)\d*|7)\b|\([#b+-]\d)/g;
-// Commas separate tokens, except before an alteration, as in "C7(b9, #5)".
-const ALTERATION_COMMA_PATTERN = /, ?(?=[#b+-]?\d{1,2}[,)])/g;
-const TOKEN_SEPARATOR_PATTERN = /[\s,;|‖│[\]]+/;
+// "Intro", "Verse 2", "End on", or any words before a colon that do not start with a chord.
+const LEADING_LABEL_PATTERN =
+  /^((intro|outro|verse|chorus|bridge|solo|ending|end|key change)\b( \d{1,2}\b| on\b)?|(?![a-h]b?m?\b)[a-z][a-z -]{2,40}( ?\d{1,2})?:(?!\|))/i;
 
-function splitTokens(text) {
-  return text
-    .replace(SPACED_QUALITY_PATTERN, '$1')
-    .replace(ALTERATION_COMMA_PATTERN, ')(')
-    .split(TOKEN_SEPARATOR_PATTERN);
+// Text in square brackets, or in parentheses that do not hold an alteration such as "(b9)".
+const ENCLOSED_TEXT_PATTERN =
+  /(\[[^[\]]*\]|\((?![#b+-]\d|(?:[5679]|11|13)[),/+-]|(?:maj|add|sus|no|omit|M|Δ) ?[\d)])[^()]*\))/;
+
+const sumScores = (readings) => readings.reduce((total, { score }) => total + score, 0);
+const selectChordSymbols = (readings) => readings.filter(({ score }) => score > 0);
+
+/** Two unmistakable chords at the start outweigh any remark after them. */
+function isChordSequence(readings) {
+  const startsWithTwoChords = [0, 1].every((index) => readings[index]?.score >= SCORES.chord);
+  return startsWithTwoChords || sumScores(readings) > 0;
 }
 
-function isIgnoredLine(line) {
-  return (
-    METADATA_LINE_PATTERN.test(line) ||
-    (line.includes('--') && TABLATURE_LINE_PATTERN.test(line)) ||
-    STRUM_PATTERN_LINE_PATTERN.test(line)
-  );
+/** Brackets hold chords unless they hold a label. Parentheses more often hold a remark. */
+function readEnclosedText(text, readTokens) {
+  const readings = readTokens(text.slice(1, -1));
+  if (INSTRUCTION_WORD_PATTERN.test(text)) return selectChordSymbols(readings);
+  return text.startsWith('[') || sumScores(readings) > 0 ? readings : [];
 }
 
 /** Returns the token readings of the chord symbols in `line`, which are none for lyrics. */
 function readLine(line, readTokens) {
-  const bracketedTexts = line.match(BRACKETED_PATTERN) ?? [];
-  const bracketedReadings = readTokens(
-    bracketedTexts.filter((text) => !SECTION_WORD_PATTERN.test(text)).join(''),
+  // Splitting on a capturing group puts plain text at even indexes and enclosed text at odd ones.
+  const segments = line
+    .replace(LEADING_LABEL_PATTERN, '')
+    .split(ENCLOSED_TEXT_PATTERN)
+    .map((text, index) =>
+      index % 2 === 0 ? readTokens(text) : readEnclosedText(text, readTokens),
+    );
+  const plainReadings = flatMap(segments, (readings, index) => (index % 2 === 0 ? readings : []));
+  const enclosedReadings = flatMap(segments, (readings, index) =>
+    index % 2 === 0 ? [] : readings,
   );
-  if (bracketedReadings.some(({ chords }) => chords.length > 0)) return bracketedReadings;
 
-  const plainText = line
-    .replace(BRACKETED_PATTERN, ' ')
-    .replace(LEADING_LABEL_PATTERN, (label) =>
-      parseChordName(label.split(/[ :]/)[0]) ? label : '',
-    )
-    .replace(REMARK_PATTERN, ' ');
-  const readings = readTokens(plainText);
-  const isChordLine = readings.reduce((total, { score }) => total + score, 0) > 0;
-  if (isChordLine) return [...bracketedReadings, ...readings];
-
-  const parenthesizedReadings = (plainText.match(PARENTHESIZED_CHORD_PATTERN) ?? []).flatMap(
-    readTokens,
-  );
-  return [...bracketedReadings, ...parenthesizedReadings.filter(({ score }) => score > 0)];
+  // Between enclosed chords, "A" and "Am" are lyrics unless an unmistakable chord is with them.
+  const isLyricLine =
+    enclosedReadings.some(({ chords }) => chords.length > 0) &&
+    plainReadings.every(({ score }) => score < SCORES.chord);
+  const isChordLine = !isLyricLine && isChordSequence(plainReadings) && !isAnnotationLine(line);
+  return isChordLine ? flatMap(segments) : enclosedReadings;
 }
 
 /**
@@ -69,16 +58,12 @@ function readLine(line, readTokens) {
 export function readSongSymbols(text) {
   // Songs repeat their words and lines.
   const readCachedToken = memoize(readToken);
-  const readTokens = (tokensText) => splitTokens(tokensText).map((token) => readCachedToken(token));
-  const readCachedLine = memoize((line) => (isIgnoredLine(line) ? [] : readLine(line, readTokens)));
+  const readTokens = memoize((tokensText) => splitTokens(tokensText).map(readCachedToken));
+  const readCachedLine = memoize((line) => readLine(line, readTokens));
 
-  const readings = normalizeText(text)
-    .replace(MARKUP_PATTERN, ' ')
-    .split(LINE_BREAK_PATTERN)
-    .flatMap((line) => readCachedLine(line.trim()));
-
+  const readings = flatMap(splitSongLines(normalizeText(text)), readCachedLine);
   return {
-    chords: readings.flatMap((reading) => reading.chords),
+    chords: flatMap(readings, (reading) => reading.chords),
     unrecognizedSymbols: [...new Set(readings.map((reading) => reading.unrecognizedSymbol))].filter(
       Boolean,
     ),

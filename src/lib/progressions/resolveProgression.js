@@ -8,7 +8,8 @@ import { findSmoothestPositions } from './smoothChanges.js';
  */
 export function resolveProgression(chords, { hasSmoothChanges, tuning }) {
   const steps = chords.map((reference) => {
-    const resolvedChord = resolveChord(reference, tuning);
+    // A slash chord would otherwise default to a position that can be far up the neck.
+    const resolvedChord = resolveChord({ ...reference, positionIndex: 1 }, tuning);
     const isChosen =
       Boolean(reference.frets) && areFretsEqual(reference.frets, resolvedChord.position.frets);
     return { ...resolvedChord, reference, isChosen };

@@ -12,6 +12,11 @@ export function getHandMovement(fromPosition, toPosition) {
   return movement;
 }
 
+/** The hand starts at the nut, so a song moves up the neck only where that saves movement. */
+export function getInitialMovement(position) {
+  return HAND_SHIFT_WEIGHT * (position.baseFret - 1);
+}
+
 function extendCheapestPath(paths, position) {
   let cheapestPath = { movement: Infinity };
   for (let index = 0; index < paths.length; index += 1) {
@@ -28,7 +33,10 @@ function extendCheapestPath(paths, position) {
  */
 export function findSmoothestPositions(candidateLists) {
   if (candidateLists.length === 0) return [];
-  let paths = candidateLists[0].map((position) => ({ position, movement: 0 }));
+  let paths = candidateLists[0].map((position) => ({
+    position,
+    movement: getInitialMovement(position),
+  }));
   for (const candidates of candidateLists.slice(1)) {
     const previousPaths = paths;
     paths = candidates.map((position) => extendCheapestPath(previousPaths, position));

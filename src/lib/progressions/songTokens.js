@@ -3,7 +3,8 @@ import { parseChordName } from '../search/parseChordName.js';
 const MAX_SYMBOL_LENGTH = 200;
 
 // What each kind of token adds to the score of its line. A line that scores above 0 holds chords.
-const SCORES = {
+export const SCORES = {
+  numberedChord: 3,
   chord: 2,
   ambiguousChord: 1,
   unknownChord: 1,
@@ -12,14 +13,32 @@ const SCORES = {
   word: -2,
 };
 
-export const SECTION_WORD_PATTERN =
-  /\b(intro|outro|verse|chorus|prechorus|refrain|bridge|solo|instrumental|interlude|break|breakdown|coda|ending|end|tag|hook|riff|vamp|turnaround|section|part|middle|repeat|twice|times|fade|stop|tacet|hold|pause|capo)(\b|\d)/i;
+export const INSTRUCTION_WORD_PATTERN =
+  /\b(intro|outro|verse|chorus|prechorus|refrain|bridge|solo|instrumental|interlude|break|breakdown|coda|ending|end|tag|hook|riff|vamp|turnaround|section|part|middle|repeat|twice|times|fade|stop|tacet|hold|pause|capo|single|strum|strums|bars|beats)(\b|\d)/i;
 
 // Repeat counts, "no chord", da capo and dal segno, volta numbers, fret shapes and punctuation.
 const NOTATION_MARK_PATTERN = /^(x\d*|\d+x|n[./]?c|d\.[cs]|[12]|[\dx]{4}|[-/\\%=~_<>&+·•→]*)$/i;
 
+// One space between a root and its quality, as in "C maj7" or "Am7 (b5)".
+const SPACED_QUALITY_PATTERN =
+  /\b([A-H][#b]?m?\d{0,2}) (?=(major|minor|flat|sharp|(maj|min|dim|aug|sus|add|m)\d*|7)\b|\([#b+-]\d)/g;
+// Commas separate tokens, except before an alteration, as in "C7(b9, #5)".
+const ALTERATION_COMMA_PATTERN = /, ?(?=[#b+-]?\d{1,2}[,)])/g;
+const TOKEN_SEPARATOR_PATTERN = /[\s,;|‖│[\]]+/;
+
+// Ways in which chords run together: "C-G-Amx2", "C/G/Am/F" and "AmG".
+const CHORD_JOINT_PATTERNS = [/[-→>._~]+|\/{2,}|x\d$/, /\//, /(?<=[m\d])(?=[A-G])/];
+
 const LEADING_PUNCTUATION = '(:."“‘\'*/-';
 const TRAILING_PUNCTUATION = ':.,;!?"”’\'*/\\~↓↑';
+
+export function splitTokens(text) {
+  return text
+    .replace(SPACED_QUALITY_PATTERN, '$1')
+    .replace(ALTERATION_COMMA_PATTERN, ')(')
+    .split(TOKEN_SEPARATOR_PATTERN)
+    .filter(Boolean);
+}
 
 function trimPunctuation(token) {
   let start = 0;
@@ -36,6 +55,7 @@ function trimPunctuation(token) {
 /** Scores a parsed chord by how likely its `symbol` is to be a word, such as "Go", "am" or "A". */
 function scoreChord(symbol) {
   if (/^([a-h](o|ma|mi|min|chord)|hm?)$/i.test(symbol)) return SCORES.unknownText;
+  if (/^[A-H].*[\d#]/.test(symbol)) return SCORES.numberedChord;
   return /^(A[mM]?$|[a-h])/.test(symbol) ? SCORES.ambiguousChord : SCORES.chord;
 }
 
@@ -51,16 +71,13 @@ function readChords(symbols) {
   return { chords, score: symbols.reduce((total, symbol) => total + scoreChord(symbol), 0) };
 }
 
-/** Reads one chord, or several that are joined as in "C-G-Am" or "C/G/Am/F". */
+/** Reads `symbol` as one chord, or else as several that run together. */
 function readJoinedChords(symbol) {
   if (symbol.length > MAX_SYMBOL_LENGTH || !/^[a-h]/i.test(symbol)) return null;
-  const splitSymbol = (pattern) => symbol.split(pattern).filter(Boolean);
-  return (
-    readChords([symbol]) ??
-    (/[-→>./(]/.test(symbol)
-      ? (readChords(splitSymbol(/[-→>.]+|\/{2,}/)) ?? readChords(splitSymbol(/[/()]/)))
-      : null)
+  const splits = CHORD_JOINT_PATTERNS.filter((pattern) => pattern.test(symbol)).map((pattern) =>
+    symbol.split(pattern).filter(Boolean),
   );
+  return [[symbol], ...splits].map(readChords).find(Boolean);
 }
 
 /** Reads one whitespace-free `token` of a song as `{ chords, score, unrecognizedSymbol? }`. */
@@ -69,6 +86,6 @@ export function readToken(token) {
   if (NOTATION_MARK_PATTERN.test(symbol)) return { chords: [], score: SCORES.neutral };
   const reading = readJoinedChords(symbol);
   if (reading) return reading;
-  if (SECTION_WORD_PATTERN.test(symbol)) return { chords: [], score: SCORES.unknownText };
+  if (INSTRUCTION_WORD_PATTERN.test(symbol)) return { chords: [], score: SCORES.unknownText };
   return { chords: [], score: scoreUnknownSymbol(symbol), unrecognizedSymbol: symbol };
 }

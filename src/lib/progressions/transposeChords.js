@@ -44,13 +44,13 @@ function spellBass(pitchClass, reference, keySignature) {
   return (chordTone ?? spellNearest(pitchClass, keySignature + BASS_OFFSET)).noteName;
 }
 
-export function transposeChordId(chordId, semitones) {
+function transposeChordId(chordId, semitones) {
   const { root, qualityId } = getChordById(chordId);
   return buildChordId(getPitchClass(root + semitones), qualityId);
 }
 
 /**
- * Transposes chord references and spells them for the key that they land in. Chosen `frets` stay on
+ * Transposes chord references and spells them for the resulting key. Chosen `frets` stay on
  * each reference: resolveChord ignores them until the chord is transposed back.
  */
 export function transposeChords(chords, semitones) {

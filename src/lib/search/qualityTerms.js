@@ -7,18 +7,29 @@ const SPELLINGS = Object.entries(TERM_SPELLINGS)
 
 const MAX_SPELLING_LENGTH = SPELLINGS[0].spelling.length;
 
-const spellingsByInitial = new Map();
+const spellingsByFirstCharacter = new Map();
 for (const entry of SPELLINGS) {
-  const initial = entry.spelling[0];
-  spellingsByInitial.set(initial, [...(spellingsByInitial.get(initial) ?? []), entry]);
+  const firstCharacter = entry.spelling[0];
+  spellingsByFirstCharacter.set(firstCharacter, [
+    ...(spellingsByFirstCharacter.get(firstCharacter) ?? []),
+    entry,
+  ]);
 }
 
 const ALTERABLE_DEGREES = ['4', '5', '9', '11', '13'];
 
+/** Rewrites "7(5-)", "7dim5" and "7aug9" with the sign before the degree. */
+function standardizeAlterations(text) {
+  return text
+    .replace(/(\d[ (/,]*)(5|9|11|13)([+-])(?!\d)/g, '$1$3$2')
+    .replace(/(\d[ (]?)dim(?=[59])/i, '$1b')
+    .replace(/(\d[ (]?)aug(?=[59]|11)/i, '$1#');
+}
+
 function findSpellingAt(lowerCaseText, offset) {
   // "madd9" is "m" and "add9", although "ma" is the longer match.
   if (lowerCaseText.startsWith('madd', offset)) return { term: 'minor', spelling: 'm' };
-  return spellingsByInitial
+  return spellingsByFirstCharacter
     .get(lowerCaseText[offset])
     ?.find(({ spelling }) => lowerCaseText.startsWith(spelling, offset));
 }
@@ -33,10 +44,11 @@ function resolveSign(term, index, terms) {
 }
 
 /**
- * Splits normalized `qualityText` into keys of TERM_SPELLINGS: "mi7(-5)" gives
+ * Splits normalized `text` into keys of TERM_SPELLINGS: "mi7(-5)" gives
  * ["minor", "7", "flat", "5"]. Returns null if any part is unknown or a term is doubled.
  */
-export function tokenizeQuality(qualityText) {
+export function tokenizeQuality(text) {
+  const qualityText = standardizeAlterations(text);
   // After a space, a capital B starts another chord, as in "E7 B9".
   if (qualityText.includes(' B')) return null;
   const lowerCaseText = qualityText.toLowerCase();
@@ -59,7 +71,7 @@ export function listTermCompletions(qualityText) {
   const firstOffset = Math.max(0, qualityText.length - MAX_SPELLING_LENGTH);
   for (let offset = firstOffset; offset < qualityText.length; offset += 1) {
     const prefix = qualityText.slice(offset).toLowerCase();
-    for (const { spelling } of spellingsByInitial.get(prefix[0]) ?? []) {
+    for (const { spelling } of spellingsByFirstCharacter.get(prefix[0]) ?? []) {
       if (spelling === prefix || !spelling.startsWith(prefix)) continue;
       completions.push(tokenizeQuality(qualityText.slice(0, offset) + spelling));
     }

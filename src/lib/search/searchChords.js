@@ -18,7 +18,7 @@ const NOTE_SEPARATOR_PATTERN = /[ ,;+-]+(?!sh|fl|#)/i;
 
 function normalizeQuery(query) {
   return normalizeText(query.slice(0, MAX_QUERY_LENGTH))
-    .replace(/["'‘’“”?!]/g, '')
+    .replace(/["'‘’“”?!*]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^[([](?=[A-H][^ ]*$)/, '');
@@ -47,6 +47,14 @@ function matchChordSequence(text) {
   return chords.length > 1 ? chords : [];
 }
 
+/** Matches the first chord of "Dm7 |" or "C Gs", where a second one is still being typed. */
+function matchUnfinishedSequence(text, tuning) {
+  const [firstText, ...otherTexts] = text.split(/[ ,|]+/);
+  const reference = parseChordName(firstText);
+  const isNamePrefix = (otherText) => otherText === '' || matchName(otherText, tuning).length > 0;
+  return reference && otherTexts.every(isNamePrefix) ? [reference] : [];
+}
+
 // For text that is not exactly one chord, quality or shape, the first matcher with a result wins.
 const INEXACT_MATCHERS = [
   matchSeparatedNotes,
@@ -56,6 +64,7 @@ const INEXACT_MATCHERS = [
   matchQualityOnAllRoots,
   matchClosestName,
   matchJoinedNotes,
+  matchUnfinishedSequence,
 ];
 
 function findMatches(text, tuning) {

@@ -44,15 +44,15 @@ describe('chord tones compared with tonal', () => {
 
   test('the essential tones are equal', () => {
     const mismatches = comparisons.filter(({ chord, tonalPitchClasses }) => {
-      const transpose = (interval) => (chord.root + interval) % 12;
-      const optionalTones = getChordQuality(chord.id).optionalIntervals.map(transpose);
+      const transposeInterval = (interval) => (chord.root + interval) % 12;
+      const optionalTones = getChordQuality(chord.id).optionalIntervals.map(transposeInterval);
       const formatEssentialTones = (tones) =>
         tones
           .filter((tone) => !optionalTones.includes(tone))
           .sort()
           .join();
       return (
-        formatEssentialTones(chord.intervals.map(transpose)) !==
+        formatEssentialTones(chord.intervals.map(transposeInterval)) !==
         formatEssentialTones(tonalPitchClasses)
       );
     });

@@ -27,6 +27,15 @@ test.each([
   ['a lone A above lyrics', 'A\nA day goes by\nAm\nAm I there', 'A Am'],
   ['enharmonic repeats', 'F#m Gbm', 'F♯m'],
   ['web page characters', '\uFEFFＣ\u00A0\u00A0B♭\u200B  F∆7', 'C B♭ Fmaj7'],
+  ['instructions in brackets', '[C]Waves [G7 hold] in [F - stop]', 'C G7 F'],
+  ['labelled brackets', '[Intro: C G]\n[Part A]\n{c: Outro: [F] D7}', 'C G F D7'],
+  ['remarks', 'F G (Cha Cha Cha)\nD7 (2 bars)\nG7 - single strum\nEnd on C', 'F G D7 G7 C'],
+  ['annotated labels', 'Intro (x2): Am\nKey change: D Bm', 'Am D Bm'],
+  ['beat counts and shapes', 'C(2) G(x2) D7(2020) F(stop)', 'C G D7 F'],
+  ['tablature with techniques', 'A|-3-2-0-|\nE|--5s7--| (riff)\nDm', 'Dm'],
+  ['headers', 'Standard Tuning: G C E A\nFirst note: E\nWords (C) 1965\nDm', 'Dm'],
+  ['lyrics that start like a header', 'Key to my (C)door\nBy night: [G]go', 'C G'],
+  ['chords that run together', 'AmG F---C', 'Am G F C'],
   ['site markup', '[tab][ch]C[/ch] [ch]G[/ch][/tab]', 'C G'],
 ])('reads %s', (description, text, expectedNames) => {
   expect({ names: extractNames(text), symbols: extractChords(text).unrecognizedSymbols }).toEqual({
@@ -52,6 +61,10 @@ test.each([
   ['Cm11b5\nwords below', ['Cm11b5']],
 ])('lists what it does not understand in %j', (text, expectedSymbols) => {
   expect(extractChords(text).unrecognizedSymbols).toEqual(expectedSymbols);
+});
+
+test('a long remark does not hide the chords before it', () => {
+  expect(extractNames('C  G7  play softly and slow down')).toBe('C G7');
 });
 
 test('accepts 64 chords', () => {

@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { listChordIds } from '../../../src/lib/chords/catalog.js';
 import { getPositions } from '../../../src/lib/chords/positions.js';
 import { resolveProgression } from '../../../src/lib/progressions/resolveProgression.js';
-import { getHandMovement } from '../../../src/lib/progressions/smoothChanges.js';
+import {
+  getHandMovement,
+  getInitialMovement,
+} from '../../../src/lib/progressions/smoothChanges.js';
 
 function resolveSmoothPositions(chords) {
   return resolveProgression(chords, { hasSmoothChanges: true, tuning: 'highG' }).map(
@@ -13,8 +16,10 @@ function resolveSmoothPositions(chords) {
 
 function sumMovement(positions) {
   return positions
-    .slice(1)
-    .reduce((total, position, index) => total + getHandMovement(positions[index], position), 0);
+    .map((position, index) =>
+      index === 0 ? getInitialMovement(position) : getHandMovement(positions[index - 1], position),
+    )
+    .reduce((total, movement) => total + movement, 0);
 }
 
 function listAllPaths(chordIds) {
@@ -34,6 +39,13 @@ test('the total movement equals the brute-force optimum', () => {
     expect(sumMovement(positions)).toBe(Math.min(...listAllPaths(chordIds).map(sumMovement)));
   });
   fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test('open chords stay at the nut', () => {
+  const positions = resolveSmoothPositions(
+    ['G_maj', 'C_maj', 'D_maj'].map((chordId) => ({ chordId })),
+  );
+  expect(positions.map(({ baseFret }) => baseFret)).toEqual([1, 1, 1]);
 });
 
 describe('with a voicing that the player chose', () => {
