@@ -8,19 +8,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashFallback } from './src/components/layout/CrashFallback.js';
 import { ToastProvider } from './src/components/layout/ToastProvider.js';
+import { SystemSync } from './src/components/SystemSync.js';
 import { FONT_ASSETS } from './src/constants/fontAssets.js';
 import { ColorsProvider } from './src/contexts/ColorsContext.js';
 import { ServicesProvider } from './src/contexts/ServicesContext.js';
 import { StoresProvider } from './src/contexts/StoresContext.js';
-import { useSystemSync } from './src/hooks/useSystemSync.js';
 import { createLinking } from './src/navigation/linking.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
-
-// A component of its own, so that its subscriptions render nothing else again.
-function SystemSync() {
-  useSystemSync();
-  return null;
-}
 
 /** The whole app, on the device `services` that an entry point hands in. */
 export function App({ services }) {

@@ -94,6 +94,7 @@ module.exports = {
     // Builds from current Xcode crash at launch without the scene life cycle.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withDebugNetworkAccess.js',
+    './plugins/withShortcutLinks.js',
     // Plugins edit files in reverse order, so this one must come before expo-widgets.
     './plugins/withoutPushEntitlement.js',
     [

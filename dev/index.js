@@ -25,7 +25,7 @@ const services = {
   widgets: createFakeWidgets(),
 };
 
-// The fake index starts empty on every launch, so the app must not think that it is up to date.
+// The fake index starts empty on every launch, so the stored signature is invalid.
 services.storage.removeItem(SIGNATURE_KEY);
 
 services.display.holdSplashScreen();

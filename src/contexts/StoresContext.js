@@ -7,6 +7,8 @@ import { useServices } from './ServicesContext.js';
 /** After this long the app opens with defaults, and stored data appears when it arrives. */
 const LOAD_TIMEOUT_MS = 2000;
 
+const RETRY_INTERVAL_MS = 3000;
+
 const StoresContext = createContext(null);
 
 function createStores(storage) {
@@ -25,8 +27,19 @@ export function StoresProvider({ children }) {
   useEffect(() => {
     const markAsReady = () => setIsReady(true);
     const timeoutId = setTimeout(markAsReady, LOAD_TIMEOUT_MS);
-    Promise.all(Object.values(stores).map((store) => store.loadValue())).then(markAsReady);
-    return () => clearTimeout(timeoutId);
+    let retryTimeoutId;
+
+    async function loadStores() {
+      const results = await Promise.all(Object.values(stores).map((store) => store.loadValue()));
+      markAsReady();
+      if (results.includes(false)) retryTimeoutId = setTimeout(loadStores, RETRY_INTERVAL_MS);
+    }
+
+    loadStores();
+    return () => {
+      clearTimeout(timeoutId);
+      clearTimeout(retryTimeoutId);
+    };
   }, [stores]);
 
   return <StoresContext value={stores}>{isReady && children}</StoresContext>;
@@ -40,6 +53,12 @@ export function useStore(documentName) {
 export function useStoredValue(documentName, selectValue = (value) => value) {
   const store = useStore(documentName);
   return useSyncExternalStore(store.subscribe, () => selectValue(store.getValue()));
+}
+
+/** Returns false while a document shows defaults because it has not been read. */
+export function useIsLoaded(documentName) {
+  const store = useStore(documentName);
+  return useSyncExternalStore(store.subscribe, store.isLoaded);
 }
 
 export function useSetting(settingName) {

@@ -6,10 +6,10 @@ import { ignoreFailure } from '../lib/async.js';
 import { buildShortcuts } from '../lib/systemSearch/entries.js';
 import { buildSharedSnapshot } from '../lib/widgets/snapshot.js';
 
-/** Keeps indexing clear of the first screen, and merges quick changes of the setting. */
+/** Defers indexing until after the first screen, and debounces changes of the setting. */
 const INDEX_DELAY_MS = 1500;
 
-/** Keeps system search, launcher shortcuts and widgets in step with settings and recents. */
+/** Synchronizes system search, launcher shortcuts and widgets with settings and recents. */
 export function useSystemSync() {
   const { indexer, systemSearch, widgets } = useServices();
   const recents = useStoredValue('recents');

@@ -1,11 +1,9 @@
-// The package reads `initial` and `maxCount` when it loads, and both are set only once an activity
-// exists. A widget update runs this bundle without one, so the package loads on first use.
+// The package reads `maxCount` when it loads, and that is set only once an activity exists.
+// A widget update runs this bundle without one, so the package loads on first use.
 const loadQuickActions = () => require('expo-quick-actions');
 
 /** Creates the Android system search service, which is a list of launcher shortcuts. */
 export function createLauncherShortcuts() {
-  let isInitialUrlConsumed = false;
-
   return {
     // Android has no on-device index that launchers show.
     replaceIndex: async () => {},
@@ -21,12 +19,8 @@ export function createLauncherShortcuts() {
       return setItems(items);
     },
 
-    // `initial` outlives the activity, and must not reopen its chord when a new one starts.
-    async getInitialUrl() {
-      const url = isInitialUrlConsumed ? null : loadQuickActions().initial?.params.url;
-      isInitialUrlConsumed = true;
-      return url;
-    },
+    // plugins/withShortcutLinks.js delivers the shortcut that starts the app as a deep link.
+    getInitialUrl: async () => null,
 
     subscribeToUrls(listener) {
       const subscription = loadQuickActions().addListener((action) => listener(action.params.url));

@@ -29,6 +29,8 @@ export const printing = {
       height,
       margins: MARGINS,
       base64: true,
+      // Android would otherwise scale the text by the system font size.
+      textZoom: 100,
     });
     await ignoreFailure(() => new File(uri).delete());
     return toByteArray(base64);

@@ -43,7 +43,7 @@ export function ChordDetailScreen({ navigation, route }) {
   const [isSwiping, setIsSwiping] = useState(false);
   const { imageProps, captureImage } = useImageCapture();
   const playHapticTap = useHapticTap();
-  useRecordRecent(shownReference, position);
+  useRecordRecent(shownReference, position, tuning);
   useWakeLock();
 
   const selectPosition = useCallback(

@@ -27,7 +27,7 @@ export function ProgressionScreen() {
   const { progression, isSaved, setProgression, saveProgression, deleteProgression } =
     useProgression();
   const { tempoBpm } = progression;
-  // The controls answer an edit at once, and the diagrams follow in an interruptible render.
+  // The controls update synchronously, and the diagrams in an interruptible render.
   const { chords, hasSmoothChanges } = useDeferredValue(progression);
   const tuning = useSetting('tuning');
   const steps = useMemo(
@@ -90,7 +90,7 @@ export function ProgressionScreen() {
         footer={<ProgressionTools progression={progression} onChange={setProgression} />}
         onSelect={selectChord}
       />
-      {selectedIndex !== null && !isPlaying && (
+      {steps[selectedIndex] && progression.chords[selectedIndex] && !isPlaying && (
         <ChordToolbar
           progression={progression}
           chordIndex={selectedIndex}

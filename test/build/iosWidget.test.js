@@ -66,6 +66,15 @@ test('the gallery preview, which has no props, shows the empty message', () => {
   expect(findNodes(tree, 'TextView').map(readText)).toEqual(['Open a chord in the app.']);
 });
 
+test('a finger number is offset once, to the centre of its dot', async () => {
+  const tree = await renderTree(createSnapshot(1), 'small');
+  const getLastOffset = (type) => findModifier(findNodes(tree, type).at(-1), 'offset');
+  expect(['ZStackView', 'TextView'].map(getLastOffset)).toEqual([
+    getLastOffset('CircleView'),
+    undefined,
+  ]);
+});
+
 test('the whole small widget is a link', async () => {
   const tree = await renderTree(createSnapshot(4), 'small');
   expect(findModifier(tree, 'widgetURL').url).toBe('chords://chord/C_maj?pos=1');

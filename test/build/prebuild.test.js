@@ -70,6 +70,11 @@ describe('the Android project', () => {
     );
   });
 
+  test('converts a launching shortcut to a deep link before React starts', () => {
+    const source = readText('android/app/src/main/java/com/koachords/app/MainActivity.kt');
+    expect(source).toMatch(/fun onCreate.*"shortcut_data".*ACTION_VIEW.*super\.onCreate/s);
+  });
+
   test('has a receiver for each widget', async () => {
     const { receiver } = (await readManifest('main')).application[0];
     expect(receiver.map(({ $ }) => $['android:name'])).toEqual([

@@ -10,6 +10,9 @@ import {
   pressControls,
 } from '../support/appDriver.js';
 
+// Without native layout the modal sheet never finishes closing, and hides its siblings from queries.
+const BEHIND_SHEET = { includeHiddenElements: true };
+
 function throwError() {
   throw new Error('Injected failure');
 }
@@ -42,7 +45,7 @@ test.each([
   'when %s.%s fails, exporting a %s shows %s',
   async (serviceName, methodName, label, expectedMessage) => {
     await exportFile(await launchWithFailure(serviceName, methodName), label);
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage, BEHIND_SHEET)).toBeOnTheScreen();
   },
 );
 
@@ -52,7 +55,7 @@ test.each(['renderPdf', 'readFontAsBase64'])(
     const services = await launchWithFailure('printing', methodName);
     await pressControls('Back');
     await exportFile(services, 'PDF handout, A4', 'Export these chords');
-    expect(screen.getByText("Couldn't create the file.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't create the file.", BEHIND_SHEET)).toBeOnTheScreen();
   },
 );
 

@@ -12,6 +12,7 @@ async function changeSetting(label) {
 async function setStrumSpeed(strumMs) {
   const services = await launchApp();
   await pressControls('Settings tab');
+  await fireControlEvent('Milliseconds between strings', 'valueChange', strumMs);
   await fireControlEvent('Milliseconds between strings', 'slidingComplete', strumMs);
   return services;
 }

@@ -54,6 +54,34 @@ test('a progression with an unknown chord keeps its other chords', async () => {
   expect(listLabels(/^Chord \d/)).toEqual([expect.stringContaining('E minor')]);
 });
 
+describe('when the first read fails', () => {
+  async function launchWithLockedStorage() {
+    const services = createFakeServices({ documents: { recents: [{ chordId: 'E_m' }] } });
+    DOCUMENT_NAMES.forEach(() =>
+      services.storage.getItem.mockRejectedValueOnce(new Error('Storage is locked')),
+    );
+    await launchApp({ services });
+    await pressControls('Recents tab');
+    return services;
+  }
+
+  test('the list explains why it is empty', async () => {
+    await launchWithLockedStorage();
+    expect(screen.getByText(/^Couldn't load/)).toBeOnTheScreen();
+  });
+
+  test('the widget snapshot is not overwritten', async () => {
+    const { widgets } = await launchWithLockedStorage();
+    expect(widgets.snapshot).toBeNull();
+  });
+
+  test('a retry shows the stored data', async () => {
+    await launchWithLockedStorage();
+    await advanceTime(3000);
+    expect(screen.getByLabelText('E minor')).toBeOnTheScreen();
+  });
+});
+
 describe('when a read never finishes', () => {
   async function launchWithStalledStorage() {
     const services = createFakeServices();

@@ -2,20 +2,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { TUNINGS } from '../../constants/tunings.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { formatPositionLabel, listVoicingLabels } from '../../lib/chords/positionLabels.js';
 import { NO_BASS_VOICING_LABEL } from '../../lib/chords/resolveChord.js';
+import { describeDiagram } from '../../lib/diagram/describeDiagram.js';
 import { AppText } from '../controls/AppText.js';
 import { Badge } from '../controls/Badge.js';
 import { TextButton } from '../controls/Button.js';
 
 export function PositionCaption({ resolvedChord, tuning, onOpenAllVoicings }) {
   const { position, positions, isBassMissing } = resolvedChord;
+  const positionLabel = formatPositionLabel(position, positions.length);
+  useAnnouncement(`${positionLabel}: ${describeDiagram(position, tuning)}`);
   return (
     <View style={styles.caption}>
       <View style={styles.texts}>
-        <AppText variant="label" aria-live="polite">
-          {formatPositionLabel(position, positions.length)}
-        </AppText>
+        <AppText variant="label">{positionLabel}</AppText>
         <View style={styles.details}>
           <AppText variant="caption" color="secondaryText">
             {`Base fret ${position.baseFret} · ${TUNINGS[tuning].name}`}

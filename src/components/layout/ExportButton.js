@@ -10,6 +10,14 @@ import { AppText } from '../controls/AppText.js';
 import { IconButton } from '../controls/Button.js';
 import { ListRow } from './ListRow.js';
 
+function ModalContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Backdrop(backdropProps) {
   return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
@@ -45,6 +53,7 @@ export function ExportButton({ label = 'Export', title, actions, disabled }) {
         ref={sheetRef}
         accessible={false}
         topInset={insets.top}
+        containerComponent={ModalContainer}
         backdropComponent={Backdrop}
         backgroundStyle={{ backgroundColor: colors.card }}
         handleIndicatorStyle={{ backgroundColor: colors.fretboard }}
@@ -65,12 +74,12 @@ function SheetContent({ title, actions, closeSheet }) {
     return () => subscription.remove();
   }, [closeSheet]);
 
-  // A second tap lands while the sheet slides away, when closeSheet returns false.
+  // closeSheet returns false for a second tap during the closing animation.
   const runAction = (action) => closeSheet() && action.onPress();
 
   return (
     <BottomSheetView>
-      <View aria-modal style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
+      <View style={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
         <View style={styles.heading}>
           <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
             {title}
@@ -86,6 +95,7 @@ function SheetContent({ title, actions, closeSheet }) {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   content: { ...COLUMN_STYLE, padding: 0 },
   heading: {
     flexDirection: 'row',

@@ -38,7 +38,13 @@ export function ToastProvider({ children }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View
+          style={[
+            styles.overlay,
+            { bottom: insets.bottom + BOTTOM_OFFSET },
+            !toast.action && styles.passThrough,
+          ]}
+        >
           <View role="alert" style={[styles.toast, { backgroundColor: colors.text }]}>
             <AppText color="background" style={styles.message}>
               {toast.message}
@@ -59,6 +65,7 @@ export function ToastProvider({ children }) {
 
 const styles = StyleSheet.create({
   overlay: { ...COLUMN_STYLE, position: 'absolute', pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

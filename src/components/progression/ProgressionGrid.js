@@ -1,5 +1,5 @@
 import { memo, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { useSetting } from '../../contexts/StoresContext.js';
@@ -32,7 +32,9 @@ const StepCard = memo(function StepCard({ step, index, width, isSelected, onSele
 /** The diagrams of resolved `steps` side by side, scrolled to show `highlightedIndex`. */
 export function ProgressionGrid({ steps, highlightedIndex, onSelect, header, footer }) {
   const listRef = useRef(null);
-  const { columnCount, cellWidth } = useGridLayout({ minCellWidth: 76, gap: SPACE.sm });
+  // Four chords fit across most phones, and a tablet shows them at full size.
+  const minCellWidth = useWindowDimensions().width < 600 ? 76 : 140;
+  const { columnCount, cellWidth } = useGridLayout({ minCellWidth, gap: SPACE.sm });
   const highlightedRowIndex = steps[highlightedIndex] && Math.floor(highlightedIndex / columnCount);
 
   useEffect(() => {

@@ -15,38 +15,33 @@ import { ListRow } from '../layout/ListRow.js';
 /** A major chord in every tuning. */
 const PREVIEW_FRETS = [0, 0, 0, 3];
 
-/** Saves the value and plays a preview when the thumb is released. */
+/** Plays a preview when the thumb is released. */
 export function StrumSpeedSlider({ value, onChange }) {
   const colors = useColors();
   const tuning = useSetting('tuning');
   const playNotes = usePlayNotes();
-  const [draggedValue, setDraggedValue] = useState(null);
-
-  function commitValue(strumMs) {
-    setDraggedValue(null);
-    onChange(strumMs);
-    playNotes(getMidiNotes(PREVIEW_FRETS, tuning), strumMs);
-  }
+  // The slider owns its thumb: passing each new value back would make it jump during a drag.
+  const [initialValue] = useState(value);
 
   return (
     <Card>
-      <ListRow label="Strum speed" description={`${draggedValue ?? value} ms between strings`} />
+      <ListRow label="Strum speed" description={`${value} ms between strings`} />
       <View style={styles.track}>
         <AppText variant="caption" color="secondaryText" isSingleLine>
           Fast
         </AppText>
         <Slider
-          aria-label="Milliseconds between strings"
+          accessibilityLabel="Milliseconds between strings"
           minimumValue={STRUM_MS_RANGE.min}
           maximumValue={STRUM_MS_RANGE.max}
           step={5}
-          value={value}
+          value={initialValue}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.fretboard}
           thumbTintColor={colors.accent}
           style={styles.slider}
-          onValueChange={setDraggedValue}
-          onSlidingComplete={commitValue}
+          onValueChange={onChange}
+          onSlidingComplete={(strumMs) => playNotes(getMidiNotes(PREVIEW_FRETS, tuning), strumMs)}
         />
         <AppText variant="caption" color="secondaryText" isSingleLine>
           Slow

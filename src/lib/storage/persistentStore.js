@@ -52,6 +52,7 @@ export function createPersistentStore(storage, documentName) {
 
   return {
     getValue: () => value,
+    isLoaded: () => hasRead,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

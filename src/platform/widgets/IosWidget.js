@@ -60,17 +60,18 @@ export function IosWidget(props, environment) {
       setSize(box.width, box.height),
       centerAt(box.x + box.width / 2, box.y + box.height / 2),
     ];
+    // expo-widgets applies the modifiers of a Text twice, so the offset goes on a wrapper.
     const renderLabel = (label, color) => (
-      <Text
-        key={label.x}
-        modifiers={[
-          font({ size: label.fontSize * scale, weight: 'heavy' }),
-          foregroundStyle(color),
-          centerAt(label.x, label.y),
-        ]}
-      >
-        {label.text}
-      </Text>
+      <ZStack key={label.x} modifiers={[centerAt(label.x, label.y)]}>
+        <Text
+          modifiers={[
+            font({ size: label.fontSize * scale, weight: 'heavy' }),
+            foregroundStyle(color),
+          ]}
+        >
+          {label.text}
+        </Text>
+      </ZStack>
     );
 
     return (

@@ -23,7 +23,7 @@ export function LibraryScreen() {
   const updateSettings = useUpdateSettings();
   const playHapticTap = useHapticTap();
 
-  // The chips answer a tap at once, and the grid follows in a render that React can interrupt.
+  // The chips update synchronously, and the grid in an interruptible render.
   const gridRoot = useDeferredValue(root);
   const gridFamily = useDeferredValue(family);
 

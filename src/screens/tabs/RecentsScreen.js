@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../components/controls/Button.js';
 import { SegmentedControl } from '../../components/controls/SegmentedControl.js';
 import { Screen } from '../../components/layout/Screen.js';
+import { LoadFailureNotice } from '../../components/recents/LoadFailureNotice.js';
 import { RecentList } from '../../components/recents/RecentList.js';
 import { SavedList } from '../../components/recents/SavedList.js';
 import { COLUMN_STYLE, SPACE } from '../../constants/theme.js';
@@ -42,10 +43,13 @@ export function RecentsScreen() {
           value={listName}
           onChange={setListName}
         />
+        <LoadFailureNotice />
       </View>
       {isRecentList ? <RecentList /> : <SavedList />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ listSelector: { ...COLUMN_STYLE, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  listSelector: { ...COLUMN_STYLE, gap: SPACE.sm, paddingBottom: SPACE.sm },
+});
