@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useStore, useStoredValue } from '../contexts/StoresContext.js';
 import { useShowToast } from '../contexts/ToastContext.js';
@@ -35,12 +35,17 @@ export function useProgression() {
 
   useConfirmDiscard(!isSaved && progression !== initialProgression, 'Discard this progression?');
 
+  const setProgression = useCallback(
+    (nextProgression) => navigation.setParams({ progression: nextProgression }),
+    [navigation],
+  );
+
   return {
     progression,
     isSaved,
-    setProgression: (nextProgression) => navigation.setParams({ progression: nextProgression }),
+    setProgression,
     saveProgression() {
-      showToast('Saved. Find it in Recents, under Saved.');
+      showToast('Saved in the Recents tab.');
       updateProgressions((progressions) => upsertProgression(progressions, progression));
     },
     deleteProgression() {

@@ -56,9 +56,10 @@ export function VoicingGrid({ voicings, tuning, selectedFrets, onSelect }) {
         renderSectionHeader={({ section }) => <SectionHeading title={section.key} />}
         renderItem={({ item }) => <View style={styles.row}>{item.map(renderCard)}</View>}
         ListFooterComponent={<SafeAreaView edges={['bottom']} />}
-        initialNumToRender={8}
+        initialNumToRender={5}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        updateCellsBatchingPeriod={16}
+        windowSize={3}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
       />

@@ -62,7 +62,8 @@ export function ProgressionGrid({ steps, highlightedIndex, onSelect, header, foo
       numColumns={columnCount}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
-      windowSize={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       columnWrapperStyle={styles.row}
       contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
@@ -11,7 +12,7 @@ import { LinkCard } from '../layout/LinkCard.js';
 import { ListRow } from '../layout/ListRow.js';
 import { EasiestKeyRow } from './EasiestKeyRow.js';
 
-export function ProgressionTools({ progression, onChange }) {
+export const ProgressionTools = memo(function ProgressionTools({ progression, onChange }) {
   const navigation = useNavigation();
   const { chords, transposition, hasSmoothChanges } = progression;
   const applyTransposition = (semitones) => onChange(transposeProgression(progression, semitones));
@@ -22,9 +23,7 @@ export function ProgressionTools({ progression, onChange }) {
         icon="add-circle"
         label="Add chords"
         description={
-          chords.length > 0
-            ? 'Or tap a chord to hear and edit it'
-            : 'This progression has no chords yet'
+          chords.length > 0 ? 'Or tap a chord to edit it' : 'This progression has no chords yet'
         }
         onPress={() => navigation.navigate('AddChords', { progression })}
       />
@@ -51,6 +50,6 @@ export function ProgressionTools({ progression, onChange }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tools: { gap: SPACE.sm, paddingTop: SPACE.sm } });

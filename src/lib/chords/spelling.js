@@ -11,7 +11,7 @@ export function spellRoot({ chordId, rootName }, accidentals) {
  * Spells the note `scaleSteps` letters and `semitones` above `noteName`. A note that would need a
  * double accidental gets its plain equivalent.
  */
-export function spellInterval(noteName, { scaleSteps, semitones }) {
+function spellInterval(noteName, { scaleSteps, semitones }) {
   const pitchClass = getPitchClass(getNotePitchClass(noteName) + semitones);
   const letterIndex = (NOTE_LETTERS.indexOf(noteName[0]) + scaleSteps) % NOTE_LETTERS.length;
   const letter = NOTE_LETTERS[letterIndex];

@@ -10,7 +10,7 @@ import { getPitchClass } from '../chords/notes.js';
 
 // All lengths are in diagram units. A renderer scales them to its own width.
 export const DIAGRAM_WIDTH = 120;
-export const DIAGRAM_HEIGHT = 132;
+const DIAGRAM_HEIGHT = 132;
 export const LABELLED_DIAGRAM_HEIGHT = 146;
 export const STRING_SPACING = 23;
 
@@ -49,7 +49,7 @@ export const GRID_LINES = [...STRING_LINES, ...FRET_LINES];
 const NUT = { ...FRET_LINES[0], y: BOARD_TOP + LINE_WIDTH / 2 - NUT_HEIGHT, height: NUT_HEIGHT };
 
 /** Returns the left-to-right column of `stringIndex`, where index 0 is string 4. */
-export function getStringColumn(stringIndex, leftHanded) {
+function getStringColumn(stringIndex, leftHanded) {
   return leftHanded ? STRING_COUNT - 1 - stringIndex : stringIndex;
 }
 

@@ -13,6 +13,9 @@ const LEADING_LABEL_PATTERN =
 const ENCLOSED_TEXT_PATTERN =
   /(\[[^[\]]*\]|\((?![#b+-]\d|(?:[5679]|11|13)[),/+-]|(?:maj|add|sus|no|omit|M|Δ) ?[\d)])[^()]*\))/;
 
+// The default cache of memoize is slow with thousands of string keys.
+const memoizeInMap = (callback) => Object.assign(memoize(callback), { cache: new Map() });
+
 const sumScores = (readings) => readings.reduce((total, { score }) => total + score, 0);
 const selectChordSymbols = (readings) => readings.filter(({ score }) => score > 0);
 
@@ -57,9 +60,9 @@ function readLine(line, readTokens) {
  */
 export function readSongSymbols(text) {
   // Songs repeat their words and lines.
-  const readCachedToken = memoize(readToken);
-  const readTokens = memoize((tokensText) => splitTokens(tokensText).map(readCachedToken));
-  const readCachedLine = memoize((line) => readLine(line, readTokens));
+  const readCachedToken = memoizeInMap(readToken);
+  const readTokens = memoizeInMap((tokensText) => splitTokens(tokensText).map(readCachedToken));
+  const readCachedLine = memoizeInMap((line) => readLine(line, readTokens));
 
   const readings = flatMap(splitSongLines(normalizeText(text)), readCachedLine);
   return {

@@ -29,6 +29,9 @@ const TOKEN_SEPARATOR_PATTERN = /[\s,;|‖│[\]]+/;
 // Ways in which chords run together: "C-G-Amx2", "C/G/Am/F" and "AmG".
 const CHORD_JOINT_PATTERNS = [/[-→>._~]+|\/{2,}|x\d$/, /\//, /(?<=[m\d])(?=[A-G])/];
 
+// Rules out most words before the chord parser runs.
+const CHORD_START_PATTERN = /^[a-h]b?($|[^a-z]|[jmo]|a[dlu]|d[iou]|fl|no|s[hu])/i;
+
 const LEADING_PUNCTUATION = '(:."“‘\'*/-';
 const TRAILING_PUNCTUATION = ':.,;!?"”’\'*/\\~↓↑';
 
@@ -73,7 +76,7 @@ function readChords(symbols) {
 
 /** Reads `symbol` as one chord, or else as several that run together. */
 function readJoinedChords(symbol) {
-  if (symbol.length > MAX_SYMBOL_LENGTH || !/^[a-h]/i.test(symbol)) return null;
+  if (symbol.length > MAX_SYMBOL_LENGTH || !CHORD_START_PATTERN.test(symbol)) return null;
   const splits = CHORD_JOINT_PATTERNS.filter((pattern) => pattern.test(symbol)).map((pattern) =>
     symbol.split(pattern).filter(Boolean),
   );

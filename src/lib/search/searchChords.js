@@ -11,7 +11,7 @@ import { normalizeText } from './normalizeText.js';
 import { parseChordName, parseNoteName, parseQuality } from './parseChordName.js';
 
 export const MAX_QUERY_LENGTH = 200;
-export const MAX_RESULT_COUNT = 50;
+const MAX_RESULT_COUNT = 50;
 
 // A space before an accidental belongs to the note: "F sharp A C".
 const NOTE_SEPARATOR_PATTERN = /[ ,;+-]+(?!sh|fl|#)/i;

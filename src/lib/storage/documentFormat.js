@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual.js';
 import { Allow, parse as parsePartialJson } from 'partial-json';
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = v.fallback(
   v.object({ version: v.fallback(v.number(), 0), data: v.optional(v.unknown()) }),
