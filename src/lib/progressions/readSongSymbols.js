@@ -11,7 +11,7 @@ const LEADING_LABEL_PATTERN =
 
 // Text in square brackets, or in parentheses that do not hold an alteration such as "(b9)".
 const ENCLOSED_TEXT_PATTERN =
-  /(\[[^[\]]*\]|\((?![#b+-]\d|(?:[5679]|11|13)[),/+-]|(?:maj|add|sus|no|omit|M|Δ) ?[\d)])[^()]*\))/;
+  /(\[[^[\]]*\]|\((?![#b+-]\d|(?:[5679]|11|13)[),/+-]|(?:[Mm]aj?|[Aa]dd|[Ss]us|alt|aug|dim|no|omit|[MΔ+]) ?[#b]?[\d)])[^()]*\))/;
 
 // The default cache of memoize is slow with thousands of string keys.
 const memoizeInMap = (callback) => Object.assign(memoize(callback), { cache: new Map() });

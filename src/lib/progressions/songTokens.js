@@ -22,15 +22,15 @@ const NOTATION_MARK_PATTERN = /^(x\d*|\d+x|n[./]?c|d\.[cs]|[12]|[\dx]{4}|[-/\\%=
 // One space between a root and its quality, as in "C maj7" or "Am7 (b5)".
 const SPACED_QUALITY_PATTERN =
   /\b([A-H][#b]?m?\d{0,2}) (?=(major|minor|flat|sharp|(maj|min|dim|aug|sus|add|m)\d*|7)\b|\([#b+-]\d)/g;
-// Commas separate tokens, except before an alteration, as in "C7(b9, #5)".
-const ALTERATION_COMMA_PATTERN = /, ?(?=[#b+-]?\d{1,2}[,)])/g;
+// A comma or space between alterations, as in "C7(b9, #5)", does not end the token.
+const ALTERATION_SEPARATOR_PATTERN = /(, ?| )(?=[#b+-]?\d{1,2}[,)])/g;
 const TOKEN_SEPARATOR_PATTERN = /[\s,;|‖│[\]]+/;
 
 // Ways in which chords run together: "C-G-Amx2", "C/G/Am/F" and "AmG".
 const CHORD_JOINT_PATTERNS = [/[-→>._~]+|\/{2,}|x\d$/, /\//, /(?<=[m\d])(?=[A-G])/];
 
 // Rules out most words before the chord parser runs.
-const CHORD_START_PATTERN = /^[a-h]b?($|[^a-z]|[jmo]|a[dlu]|d[iou]|fl|no|s[hu])/i;
+const CHORD_START_PATTERN = /^[a-h]b?($|[^a-z]|[jmo]|a[dlu]|d[iou]|fl|half|no|s[hu])/i;
 
 const LEADING_PUNCTUATION = '(:."“‘\'*/-';
 const TRAILING_PUNCTUATION = ':.,;!?"”’\'*/\\~↓↑';
@@ -38,7 +38,7 @@ const TRAILING_PUNCTUATION = ':.,;!?"”’\'*/\\~↓↑';
 export function splitTokens(text) {
   return text
     .replace(SPACED_QUALITY_PATTERN, '$1')
-    .replace(ALTERATION_COMMA_PATTERN, ')(')
+    .replace(ALTERATION_SEPARATOR_PATTERN, ')(')
     .split(TOKEN_SEPARATOR_PATTERN)
     .filter(Boolean);
 }

@@ -36,6 +36,11 @@ test.each([
   ['headers', 'Standard Tuning: G C E A\nFirst note: E\nWords (C) 1965\nDm', 'Dm'],
   ['lyrics that start like a header', 'Key to my (C)door\nBy night: [G]go', 'C G'],
   ['chords that run together', 'AmG F---C', 'Am G F C'],
+  [
+    'qualities in parentheses',
+    'Cm(Maj7) G7(alt) D7(b5 b9) F(add 9)',
+    'Cm(maj7) G7♯5♯9 D7♭5♭9 Fadd9',
+  ],
   ['site markup', '[tab][ch]C[/ch] [ch]G[/ch][/tab]', 'C G'],
 ])('reads %s', (description, text, expectedNames) => {
   expect({ names: extractNames(text), symbols: extractChords(text).unrecognizedSymbols }).toEqual({
@@ -61,6 +66,18 @@ test.each([
   ['Cm11b5\nwords below', ['Cm11b5']],
 ])('lists what it does not understand in %j', (text, expectedSymbols) => {
   expect(extractChords(text).unrecognizedSymbols).toEqual(expectedSymbols);
+});
+
+test.each([
+  ['in brackets', (name) => `[${name}]word`],
+  ['on a chord line', (name) => `${name}   E7`],
+])('reads every display name and alias %s', (description, formatSong) => {
+  const misses = listChords().flatMap(({ id, displayName, aliases }) =>
+    [displayName, ...aliases].filter(
+      (name) => extractChords(formatSong(name)).chords[0]?.chordId !== id,
+    ),
+  );
+  expect(misses).toEqual([]);
 });
 
 test('a long remark does not hide the chords before it', () => {
