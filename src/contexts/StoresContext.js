@@ -25,13 +25,13 @@ export function StoresProvider({ children }) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    const markAsReady = () => setIsReady(true);
-    const timeoutId = setTimeout(markAsReady, LOAD_TIMEOUT_MS);
+    const markStoresReady = () => setIsReady(true);
+    const timeoutId = setTimeout(markStoresReady, LOAD_TIMEOUT_MS);
     let retryTimeoutId;
 
     async function loadStores() {
       const results = await Promise.all(Object.values(stores).map((store) => store.loadValue()));
-      markAsReady();
+      markStoresReady();
       if (results.includes(false)) retryTimeoutId = setTimeout(loadStores, RETRY_INTERVAL_MS);
     }
 

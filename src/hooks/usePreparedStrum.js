@@ -2,14 +2,11 @@ import { useEffect } from 'react';
 
 import { useServices } from '../contexts/ServicesContext.js';
 
-/** Longer than a screen transition, and than the gap between swipes through the positions. */
-const PREPARE_DELAY_MS = 350;
-
-/** Renders a strum ahead of the tap that plays it, except while `isPaused`. */
-export function usePreparedStrum({ midiNotes, strumMs, isPaused }) {
+/** Renders the strum of `midiNotes`, if there are any, `delayMs` after they change. */
+export function usePreparedStrum({ midiNotes, strumMs, delayMs }) {
   const { strumPlayer } = useServices();
   useEffect(() => {
-    if (isPaused) return undefined;
-    return strumPlayer.prepareStrum({ midiNotes, strumMs }, PREPARE_DELAY_MS);
-  }, [strumPlayer, midiNotes, strumMs, isPaused]);
+    if (!midiNotes) return undefined;
+    return strumPlayer.prepareStrum({ midiNotes, strumMs }, delayMs);
+  }, [strumPlayer, midiNotes, strumMs, delayMs]);
 }

@@ -6,6 +6,7 @@ import { BEATS_PER_CHORD } from '../constants/playback.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useSetting } from '../contexts/StoresContext.js';
 import { usePlayNotes } from './usePlayNotes.js';
+import { usePreparedStrum } from './usePreparedStrum.js';
 
 /** The next chord renders after the highlight has moved, and well before it is due. */
 const PREPARE_DELAY_MS = 100;
@@ -34,10 +35,7 @@ export function useProgressionPlayback(steps, tempoBpm) {
   }, [cursor]);
 
   const nextMidiNotes = steps[cursor ? cursor.index + 1 : 0]?.position.midiNotes;
-  useEffect(() => {
-    if (!nextMidiNotes) return undefined;
-    return strumPlayer.prepareStrum({ midiNotes: nextMidiNotes, strumMs }, PREPARE_DELAY_MS);
-  }, [strumPlayer, nextMidiNotes, strumMs]);
+  usePreparedStrum({ midiNotes: nextMidiNotes, strumMs, delayMs: PREPARE_DELAY_MS });
 
   useEffect(() => navigation.addListener('blur', () => setCursor(null)), [navigation]);
 

@@ -18,12 +18,13 @@ export function useSystemSync() {
   const tuning = useSetting('tuning');
 
   useEffect(() => {
+    if (!systemSearch.replaceIndex) return undefined;
     const timeoutId = setTimeout(() => indexer.updateIndex(accidentals), INDEX_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [indexer, accidentals]);
+  }, [indexer, systemSearch, accidentals]);
 
   useEffect(() => {
-    ignoreFailure(() => systemSearch.replaceShortcuts(buildShortcuts(recents, accidentals)));
+    ignoreFailure(() => systemSearch.replaceShortcuts?.(buildShortcuts(recents, accidentals)));
   }, [systemSearch, recents, accidentals]);
 
   useEffect(() => {

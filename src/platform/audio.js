@@ -6,7 +6,7 @@ const START_TIMEOUT_MS = 1500;
 // iOS would otherwise end the audio session after each strum and cut off one that follows at once.
 const PLAYER_OPTIONS = { updateInterval: 100, keepAudioSessionActive: true };
 
-/** Resolves to whether `player` starts in time. No API reports silent mode, so this stands in. */
+/** Resolves to whether `player` starts in time. No API reports silent mode directly. */
 function waitForStart(player) {
   let subscription;
   let timeoutId;

@@ -5,9 +5,6 @@ const loadQuickActions = () => require('expo-quick-actions');
 /** Creates the Android system search service, which is a list of launcher shortcuts. */
 export function createLauncherShortcuts() {
   return {
-    // Android has no on-device index that launchers show.
-    replaceIndex: async () => {},
-
     replaceShortcuts(shortcuts) {
       const { maxCount, setItems } = loadQuickActions();
       const items = shortcuts.slice(0, maxCount).map(({ id, title, notes, url }) => ({

@@ -7,9 +7,6 @@ export function createSpotlightSearch() {
   return {
     replaceIndex: (entries) => nativeModule.replaceIndex(entries),
 
-    // Spotlight lists every chord, so iOS needs no shortcuts.
-    replaceShortcuts: async () => {},
-
     getInitialUrl: () => nativeModule.takeSelectedUrl(),
 
     subscribeToUrls(listener) {

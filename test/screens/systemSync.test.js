@@ -1,3 +1,4 @@
+import { createFakeServices } from '../fakes/fakeServices.js';
 import { advanceTime, launchApp, launchChord, pressControls } from '../support/appDriver.js';
 
 const INDEX_WAIT_MS = 2000;
@@ -12,6 +13,14 @@ describe('the system search index', () => {
     const { systemSearch } = await launchApp();
     await advanceTime(INDEX_WAIT_MS);
     expect(new Set(systemSearch.entries.map(({ url }) => url)).size).toBe(840);
+  });
+
+  test('is skipped on a platform that has no index', async () => {
+    const services = createFakeServices();
+    delete services.systemSearch.replaceIndex;
+    await launchApp({ services });
+    await advanceTime(INDEX_WAIT_MS);
+    expect(services.storage.setItem).not.toHaveBeenCalled();
   });
 
   test('is rebuilt when note naming changes', async () => {

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { SPACE } from '../../constants/theme.js';
 import { useGridLayout } from '../../hooks/useGridLayout.js';
 import { areFretsEqual, formatFrets } from '../../lib/chords/frets.js';
 import { listVoicingLabels } from '../../lib/chords/positionLabels.js';
-import { groupByBaseFret, listVoicingFilters } from '../../lib/chords/voicingGroups.js';
+import { listVoicingFilters } from '../../lib/chords/voicingFilters.js';
 import { Chip, ChipBar } from '../controls/Chip.js';
 import { SectionHeading } from '../layout/SectionHeading.js';
 import { DiagramCard } from './DiagramCard.js';
@@ -17,9 +18,10 @@ export function VoicingGrid({ voicings, tuning, selectedFrets, onSelect }) {
   const [filterIndex, setFilterIndex] = useState(0);
   const { columnCount, cellWidth } = useGridLayout({ minCellWidth: 90, gap: SPACE.sm });
   const filters = listVoicingFilters(voicings);
-  const sections = groupByBaseFret(filters[filterIndex].voicings).map((group) => ({
-    key: `Fret ${group.baseFret}`,
-    data: chunk(group.voicings, columnCount),
+  const voicingsByBaseFret = groupBy(filters[filterIndex].voicings, 'baseFret');
+  const sections = Object.entries(voicingsByBaseFret).map(([baseFret, fretVoicings]) => ({
+    key: `Fret ${baseFret}`,
+    data: chunk(fretVoicings, columnCount),
   }));
 
   const renderCard = (voicing) => (

@@ -5,13 +5,13 @@ import { useColors } from '../../contexts/ColorsContext.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ text, label = text, role = 'radio', isSelected, ...touchableProps }) {
+export function Chip({ text, label = text, isSelected, ...touchableProps }) {
   const colors = useColors();
   const colorStyle = isSelected
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <Touchable label={label} role={role} aria-checked={isSelected} {...touchableProps}>
+    <Touchable label={label} role="radio" aria-checked={isSelected} {...touchableProps}>
       <View style={[styles.pill, colorStyle]}>
         <AppText variant="label" color={isSelected ? 'onAccent' : 'secondaryText'} isSingleLine>
           {text}
@@ -22,9 +22,9 @@ export function Chip({ text, label = text, role = 'radio', isSelected, ...toucha
 }
 
 /** A horizontally scrolling row of chips. */
-export function ChipBar({ label, role = 'radiogroup', ...scrollViewProps }) {
+export function ChipBar({ label, ...scrollViewProps }) {
   return (
-    <View role={role} aria-label={label}>
+    <View role="radiogroup" aria-label={label}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -11,12 +11,19 @@ import { BottomBar } from '../layout/BottomBar.js';
 
 const PLAY_MODE_LABELS = { strum: 'Strum', pluck: 'Pluck' };
 
+/** Longer than a screen transition, and than the gap between swipes through the positions. */
+const PREPARE_DELAY_MS = 350;
+
 export function PlayBar({ midiNotes, isSwiping }) {
   const [playMode, setPlayMode] = useState('strum');
   const strumMs = useSetting('strumMs');
   const intervalMs = playMode === 'pluck' ? PLUCK_INTERVAL_MS : strumMs;
   const playNotes = usePlayNotes();
-  usePreparedStrum({ midiNotes, strumMs: intervalMs, isPaused: isSwiping });
+  usePreparedStrum({
+    midiNotes: isSwiping ? null : midiNotes,
+    strumMs: intervalMs,
+    delayMs: PREPARE_DELAY_MS,
+  });
 
   return (
     <BottomBar>

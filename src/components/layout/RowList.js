@@ -4,8 +4,8 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { COLUMN_STYLE, SPACE } from '../../constants/theme.js';
 
 function listSectionItems({ key, heading, data, getKey, renderRow }) {
-  const rowItems = data.map((entry, index) => ({
-    key: `${key} ${getKey(entry, index)}`,
+  const rowItems = data.map((entry) => ({
+    key: `${key} ${getKey(entry)}`,
     renderContent: () => renderRow(entry),
   }));
   return heading && data.length > 0

@@ -7,10 +7,9 @@ import { useUpdateDocument } from '../../hooks/useUpdateDocument.js';
 import { getChordKey } from '../../lib/chords/references.js';
 import { formatRelativeTime } from '../../lib/formatRelativeTime.js';
 import { removeRecent } from '../../lib/storage/recents.js';
-import { ChordRow } from '../chords/ChordRow.js';
 import { EmptyMessage } from '../layout/EmptyMessage.js';
 import { RowList } from '../layout/RowList.js';
-import { DeletableRow } from './DeletableRow.js';
+import { DeletableChordRow } from './DeletableChordRow.js';
 
 export function RecentList() {
   const navigation = useNavigation();
@@ -20,8 +19,7 @@ export function RecentList() {
   const openChord = useOpenChord();
 
   const renderRow = (recent) => (
-    <DeletableRow
-      rowComponent={ChordRow}
+    <DeletableChordRow
       reference={recent}
       caption={recent.viewedAt && `Viewed ${formatRelativeTime(recent.viewedAt, currentTime)}`}
       onSelect={openChord}

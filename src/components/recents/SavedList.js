@@ -13,13 +13,12 @@ import {
   formatProgressionTitle,
 } from '../../lib/progressions/progressionLabels.js';
 import { addFavourite, getFavouriteKey, removeFavourite } from '../../lib/storage/favourites.js';
-import { ChordRow } from '../chords/ChordRow.js';
 import { EmptyMessage } from '../layout/EmptyMessage.js';
 import { ExportButton } from '../layout/ExportButton.js';
 import { LinkCard } from '../layout/LinkCard.js';
 import { RowList } from '../layout/RowList.js';
 import { SectionHeading } from '../layout/SectionHeading.js';
-import { DeletableRow } from './DeletableRow.js';
+import { DeletableChordRow } from './DeletableChordRow.js';
 
 function ProgressionRow({ progression }) {
   const navigation = useNavigation();
@@ -51,8 +50,7 @@ function FavouriteRow({ favourite }) {
   }
 
   return (
-    <DeletableRow
-      rowComponent={ChordRow}
+    <DeletableChordRow
       reference={favourite}
       caption={`${formatFrets(favourite.frets)} · ${TUNINGS[favourite.tuning].name}`}
       onSelect={useOpenChord()}

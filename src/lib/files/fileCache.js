@@ -6,7 +6,7 @@ export function createFileCache(files, { directoryName, maxFileCount }) {
   const urisByFileName = new Map();
   let isDirectoryCleared = false;
 
-  function markAsUsed(fileName, uri) {
+  function markFileUsed(fileName, uri) {
     urisByFileName.delete(fileName);
     urisByFileName.set(fileName, uri);
     return uri;
@@ -16,13 +16,13 @@ export function createFileCache(files, { directoryName, maxFileCount }) {
     /** Returns the URI of `fileName`, or null if it was never written or the system removed it. */
     findFile(fileName) {
       const uri = urisByFileName.get(fileName);
-      return uri && files.hasFile(uri) ? markAsUsed(fileName, uri) : null;
+      return uri && files.hasFile(uri) ? markFileUsed(fileName, uri) : null;
     },
 
     writeFile(fileName, bytes) {
       if (!isDirectoryCleared) files.deleteDirectory(directoryName);
       isDirectoryCleared = true;
-      const uri = markAsUsed(fileName, files.writeFile(directoryName, fileName, bytes));
+      const uri = markFileUsed(fileName, files.writeFile(directoryName, fileName, bytes));
       if (urisByFileName.size > maxFileCount) {
         const [[oldestFileName, oldestUri]] = urisByFileName;
         urisByFileName.delete(oldestFileName);

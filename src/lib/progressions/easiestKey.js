@@ -4,7 +4,7 @@ import { mapInTimeSlices } from '../async.js';
 import { getShapeDifficulty } from '../chords/difficulty.js';
 import { getPitchClass } from '../chords/notes.js';
 import { getChordKey, pickChordFields } from '../chords/references.js';
-import { resolveChord } from '../chords/resolveChord.js';
+import { resolveProgression } from './resolveProgression.js';
 import { transposeChords } from './transposeChords.js';
 
 // Nearest first, because the first wins a tie.
@@ -17,11 +17,12 @@ const MAX_CAPO_FRET = 5;
 export async function findEasiestKey(chords, tuning) {
   const difficultyRows = await mapInTimeSlices(uniqBy(chords, getChordKey), (chord) =>
     TRANSPOSITIONS.map((semitones) => {
-      const [reference] = transposeChords(
-        [{ ...pickChordFields(chord), positionIndex: 1 }],
-        semitones,
-      );
-      return getShapeDifficulty(resolveChord(reference, tuning).position.frets);
+      const transposedChords = transposeChords([pickChordFields(chord)], semitones);
+      const [{ position }] = resolveProgression(transposedChords, {
+        hasSmoothChanges: false,
+        tuning,
+      });
+      return getShapeDifficulty(position.frets);
     }),
   );
   const totals = TRANSPOSITIONS.map((_, index) =>

@@ -19,7 +19,7 @@ const memoizeInMap = (callback) => Object.assign(memoize(callback), { cache: new
 const sumScores = (readings) => readings.reduce((total, { score }) => total + score, 0);
 const selectChordSymbols = (readings) => readings.filter(({ score }) => score > 0);
 
-/** Two unmistakable chords at the start outweigh any remark after them. */
+/** Two unambiguous chords at the start make a chord line, whatever follows them. */
 function isChordSequence(readings) {
   const startsWithTwoChords = [0, 1].every((index) => readings[index]?.score >= SCORES.chord);
   return startsWithTwoChords || sumScores(readings) > 0;
@@ -46,7 +46,7 @@ function readLine(line, readTokens) {
     index % 2 === 0 ? [] : readings,
   );
 
-  // Between enclosed chords, "A" and "Am" are lyrics unless an unmistakable chord is with them.
+  // Between enclosed chords, "A" and "Am" are lyrics unless an unambiguous chord is with them.
   const isLyricLine =
     enclosedReadings.some(({ chords }) => chords.length > 0) &&
     plainReadings.every(({ score }) => score < SCORES.chord);

@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy.js';
+
 import { STRING_COUNT } from '../../constants/fretboard.js';
 
 /** Moving the whole hand one fret counts as much as moving this many fingers one fret. */
@@ -42,9 +44,7 @@ export function findSmoothestPositions(candidateLists) {
     paths = candidates.map((position) => extendCheapestPath(previousPaths, position));
   }
 
-  const cheapestPath = paths.reduce((cheapest, path) =>
-    path.movement < cheapest.movement ? path : cheapest,
-  );
+  const cheapestPath = minBy(paths, 'movement');
   const positions = [];
   for (let path = cheapestPath; path; path = path.previousPath) positions.unshift(path.position);
   return positions;

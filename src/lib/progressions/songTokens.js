@@ -26,8 +26,8 @@ const SPACED_QUALITY_PATTERN =
 const ALTERATION_SEPARATOR_PATTERN = /(, ?| )(?=[#b+-]?\d{1,2}[,)])/g;
 const TOKEN_SEPARATOR_PATTERN = /[\s,;|‖│[\]]+/;
 
-// Ways in which chords run together: "C-G-Amx2", "C/G/Am/F" and "AmG".
-const CHORD_JOINT_PATTERNS = [/[-→>._~]+|\/{2,}|x\d$/, /\//, /(?<=[m\d])(?=[A-G])/];
+// Boundaries between concatenated chords: "C-G-Amx2", "C/G/Am/F" and "AmG".
+const CHORD_BOUNDARY_PATTERNS = [/[-→>._~]+|\/{2,}|x\d$/, /\//, /(?<=[m\d])(?=[A-G])/];
 
 // Rules out most words before the chord parser runs.
 const CHORD_START_PATTERN = /^[a-h]b?($|[^a-z]|[jmo]|a[dlu]|d[iou]|fl|half|no|s[hu])/i;
@@ -74,10 +74,10 @@ function readChords(symbols) {
   return { chords, score: symbols.reduce((total, symbol) => total + scoreChord(symbol), 0) };
 }
 
-/** Reads `symbol` as one chord, or else as several that run together. */
+/** Reads `symbol` as one chord, or else as several concatenated chords. */
 function readJoinedChords(symbol) {
   if (symbol.length > MAX_SYMBOL_LENGTH || !CHORD_START_PATTERN.test(symbol)) return null;
-  const splits = CHORD_JOINT_PATTERNS.filter((pattern) => pattern.test(symbol)).map((pattern) =>
+  const splits = CHORD_BOUNDARY_PATTERNS.filter((pattern) => pattern.test(symbol)).map((pattern) =>
     symbol.split(pattern).filter(Boolean),
   );
   return [[symbol], ...splits].map(readChords).find(Boolean);

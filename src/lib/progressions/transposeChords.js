@@ -1,3 +1,6 @@
+import minBy from 'lodash/minBy.js';
+import sumBy from 'lodash/sumBy.js';
+
 import { NOTE_NAMES } from '../../constants/notes.js';
 import { buildChordId, getChordById, getChordQuality } from '../chords/catalog.js';
 import { ACCIDENTAL_OFFSETS, getNotePitchClass, getPitchClass } from '../chords/notes.js';
@@ -17,7 +20,7 @@ function countFifths(noteName) {
 }
 
 /** Returns the spelling of `pitchClass` nearest to `targetFifths`, and its `distance`. */
-function spellNearest(pitchClass, targetFifths) {
+function findNearestSpelling(pitchClass, targetFifths) {
   const [flat, sharp] = [NOTE_NAMES.flat[pitchClass], NOTE_NAMES.sharp[pitchClass]].map(
     (noteName) => ({
       noteName,
@@ -29,19 +32,18 @@ function spellNearest(pitchClass, targetFifths) {
 
 function spellRootInKey(chordId, keySignature) {
   const familyOffset = FAMILY_OFFSETS[getChordQuality(chordId).family] ?? 0;
-  return spellNearest(getChordById(chordId).root, keySignature + familyOffset);
+  return findNearestSpelling(getChordById(chordId).root, keySignature + familyOffset);
 }
 
 function findKeySignature(chordIds) {
-  const distances = KEY_SIGNATURES.map((keySignature) =>
-    chordIds.reduce((total, chordId) => total + spellRootInKey(chordId, keySignature).distance, 0),
+  return minBy(KEY_SIGNATURES, (keySignature) =>
+    sumBy(chordIds, (chordId) => spellRootInKey(chordId, keySignature).distance),
   );
-  return KEY_SIGNATURES[distances.indexOf(Math.min(...distances))];
 }
 
 function spellBass(pitchClass, reference, keySignature) {
   const chordTone = spellChordTones(reference).find((tone) => tone.pitchClass === pitchClass);
-  return (chordTone ?? spellNearest(pitchClass, keySignature + BASS_OFFSET)).noteName;
+  return (chordTone ?? findNearestSpelling(pitchClass, keySignature + BASS_OFFSET)).noteName;
 }
 
 function transposeChordId(chordId, semitones) {

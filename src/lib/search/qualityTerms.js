@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy.js';
+
 import { TERM_SPELLINGS } from '../../constants/chordVocabulary.js';
 
 // Longest first, so that "minor" is not read as "min" and a remainder.
@@ -7,14 +9,7 @@ const SPELLINGS = Object.entries(TERM_SPELLINGS)
 
 const MAX_SPELLING_LENGTH = SPELLINGS[0].spelling.length;
 
-const spellingsByFirstCharacter = new Map();
-for (const entry of SPELLINGS) {
-  const firstCharacter = entry.spelling[0];
-  spellingsByFirstCharacter.set(firstCharacter, [
-    ...(spellingsByFirstCharacter.get(firstCharacter) ?? []),
-    entry,
-  ]);
-}
+const SPELLINGS_BY_FIRST_CHARACTER = groupBy(SPELLINGS, ({ spelling }) => spelling[0]);
 
 const ALTERABLE_DEGREES = ['4', '5', '9', '11', '13'];
 
@@ -29,9 +24,9 @@ function standardizeAlterations(text) {
 function findSpellingAt(lowerCaseText, offset) {
   // "madd9" is "m" and "add9", although "ma" is the longer match.
   if (lowerCaseText.startsWith('madd', offset)) return { term: 'minor', spelling: 'm' };
-  return spellingsByFirstCharacter
-    .get(lowerCaseText[offset])
-    ?.find(({ spelling }) => lowerCaseText.startsWith(spelling, offset));
+  return SPELLINGS_BY_FIRST_CHARACTER[lowerCaseText[offset]]?.find(({ spelling }) =>
+    lowerCaseText.startsWith(spelling, offset),
+  );
 }
 
 /** "+" and "-" alter the degree after them, except in front, where they name the triad. */
@@ -71,7 +66,7 @@ export function listTermCompletions(qualityText) {
   const firstOffset = Math.max(0, qualityText.length - MAX_SPELLING_LENGTH);
   for (let offset = firstOffset; offset < qualityText.length; offset += 1) {
     const prefix = qualityText.slice(offset).toLowerCase();
-    for (const { spelling } of spellingsByFirstCharacter.get(prefix[0]) ?? []) {
+    for (const { spelling } of SPELLINGS_BY_FIRST_CHARACTER[prefix[0]] ?? []) {
       if (spelling === prefix || !spelling.startsWith(prefix)) continue;
       completions.push(tokenizeQuality(qualityText.slice(0, offset) + spelling));
     }

@@ -86,7 +86,7 @@ const favouriteSchema = createReferenceSchema({
 const progressionSchema = v.looseObject({
   id: v.string(),
   title: v.fallback(v.string(), ''),
-  chords: v.fallback(createListSchema(createReferenceSchema()), []),
+  chords: createListSchema(createReferenceSchema()),
   tempoBpm: v.fallback(createIntegerSchema(TEMPO_BPM_RANGE), DEFAULT_TEMPO_BPM),
   transposition: v.fallback(
     createIntegerSchema({ min: -PITCH_CLASS_COUNT, max: PITCH_CLASS_COUNT }),

@@ -11,7 +11,7 @@ export function createIndexer({ storage, systemSearch, appVersion }) {
   let requestedAccidentals;
   let lastUpdate = Promise.resolve();
 
-  async function rebuildIfStale() {
+  async function rebuildStaleIndex() {
     const accidentals = requestedAccidentals;
     const signature = JSON.stringify([accidentals, appVersion, QUALITY_ROWS]);
     if ((await storage.getItem(SIGNATURE_KEY)) === signature) return;
@@ -28,7 +28,7 @@ export function createIndexer({ storage, systemSearch, appVersion }) {
     /** Queues an update. Updates run one at a time, each with the latest `accidentals`. */
     updateIndex(accidentals) {
       requestedAccidentals = accidentals;
-      lastUpdate = lastUpdate.then(() => ignoreFailure(rebuildIfStale));
+      lastUpdate = lastUpdate.then(() => ignoreFailure(rebuildStaleIndex));
       return lastUpdate;
     },
   };

@@ -52,17 +52,17 @@ export function IosWidget(props, environment) {
 
   function renderDiagram(geometry) {
     // A ZStack centres its children, so each offset is measured from the middle of the diagram.
-    const centerAt = (x, y) =>
+    const createOffset = (x, y) =>
       offset({ x: (x - geometry.width / 2) * scale, y: (y - geometry.height / 2) * scale });
-    const setSize = (width, height) => frame({ width: width * scale, height: height * scale });
-    const fillBox = (box, color) => [
+    const createFrame = (width, height) => frame({ width: width * scale, height: height * scale });
+    const createBoxModifiers = (box, color) => [
       foregroundStyle(color),
-      setSize(box.width, box.height),
-      centerAt(box.x + box.width / 2, box.y + box.height / 2),
+      createFrame(box.width, box.height),
+      createOffset(box.x + box.width / 2, box.y + box.height / 2),
     ];
     // expo-widgets applies the modifiers of a Text twice, so the offset goes on a wrapper.
     const renderLabel = (label, color) => (
-      <ZStack key={label.x} modifiers={[centerAt(label.x, label.y)]}>
+      <ZStack key={label.x} modifiers={[createOffset(label.x, label.y)]}>
         <Text
           modifiers={[
             font({ size: label.fontSize * scale, weight: 'heavy' }),
@@ -75,18 +75,20 @@ export function IosWidget(props, environment) {
     );
 
     return (
-      <ZStack modifiers={[setSize(geometry.width, geometry.height)]}>
+      <ZStack modifiers={[createFrame(geometry.width, geometry.height)]}>
         {props.gridLines.map((line, index) => (
-          <Rectangle key={index} modifiers={fillBox(line, colors.fretboard)} />
+          <Rectangle key={index} modifiers={createBoxModifiers(line, colors.fretboard)} />
         ))}
         {geometry.nut ? (
-          <Rectangle modifiers={fillBox(geometry.nut, colors.text)} />
+          <Rectangle modifiers={createBoxModifiers(geometry.nut, colors.text)} />
         ) : (
           renderLabel(geometry.baseFretLabel, colors.text)
         )}
         {geometry.barre && (
           <Capsule
-            modifiers={fillBox(geometry.barre, colors.accent).concat(opacity(props.barreOpacity))}
+            modifiers={createBoxModifiers(geometry.barre, colors.accent).concat(
+              opacity(props.barreOpacity),
+            )}
           />
         )}
         {geometry.openMarkers.map((marker) => (
@@ -94,9 +96,9 @@ export function IosWidget(props, environment) {
             key={marker.x}
             modifiers={[
               foregroundStyle('clear'),
-              setSize(2 * marker.radius, 2 * marker.radius),
+              createFrame(2 * marker.radius, 2 * marker.radius),
               strokeBorder({ content: colors.secondaryText, shape: 'circle' }),
-              centerAt(marker.x, marker.y),
+              createOffset(marker.x, marker.y),
             ]}
           />
         ))}
@@ -106,9 +108,9 @@ export function IosWidget(props, environment) {
               key={angle}
               modifiers={[
                 foregroundStyle(colors.secondaryText),
-                setSize(2.8 * marker.radius, 1.5),
+                createFrame(2.8 * marker.radius, 1.5),
                 rotationEffect(angle),
-                centerAt(marker.x, marker.y),
+                createOffset(marker.x, marker.y),
               ]}
             />
           )),
@@ -119,8 +121,8 @@ export function IosWidget(props, environment) {
             modifiers={[
               foregroundStyle(dot.isRoot ? colors.rootDot : colors.accent),
               opacity(dotOpacity),
-              setSize(2 * dot.radius, 2 * dot.radius),
-              centerAt(dot.x, dot.y),
+              createFrame(2 * dot.radius, 2 * dot.radius),
+              createOffset(dot.x, dot.y),
             ]}
           />
         ))}

@@ -1,20 +1,15 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { LinkCard } from '../../components/layout/LinkCard.js';
 import { Screen } from '../../components/layout/Screen.js';
-import { SearchField } from '../../components/search/SearchField.js';
-import { SearchResults } from '../../components/search/SearchResults.js';
-import { SearchStart } from '../../components/search/SearchStart.js';
+import { ChordSearch } from '../../components/search/ChordSearch.js';
 import { useShowToast } from '../../contexts/ToastContext.js';
-import { useChordSearch } from '../../hooks/useChordSearch.js';
 import { useOpenChord } from '../../hooks/useOpenChord.js';
 import { getChordCountError } from '../../lib/progressions/extractChords.js';
 import { createProgression } from '../../lib/progressions/progression.js';
 
 export function SearchScreen({ navigation }) {
-  const [query, setQuery] = useState('');
-  const search = useChordSearch(query);
   const openChord = useOpenChord();
   const showToast = useShowToast();
 
@@ -39,17 +34,12 @@ export function SearchScreen({ navigation }) {
 
   return (
     <Screen title="Search">
-      <SearchField value={query} onChangeText={setQuery} />
-      {search.query === '' ? (
-        <SearchStart header={shapeLink} onSelect={openChord} onSelectExample={setQuery} />
-      ) : (
-        <SearchResults
-          search={search}
-          sequenceLabel="Open as a progression"
-          onSelect={openChord}
-          onSelectSequence={openProgression}
-        />
-      )}
+      <ChordSearch
+        emptyQueryHeader={shapeLink}
+        sequenceLabel="Open as a progression"
+        onSelect={openChord}
+        onSelectSequence={openProgression}
+      />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ describe('chord tones compared with tonal', () => {
     })
     .filter(({ tonalPitchClasses }) => tonalPitchClasses);
 
-  test('tonal knows most of the catalog', () => {
+  test('tonal parses most of the catalog', () => {
     expect(comparisons.length).toBeGreaterThan(500);
   });
 

@@ -35,7 +35,7 @@ test.each([
   ['tablature with techniques', 'A|-3-2-0-|\nE|--5s7--| (riff)\nDm', 'Dm'],
   ['headers', 'Standard Tuning: G C E A\nFirst note: E\nWords (C) 1965\nDm', 'Dm'],
   ['lyrics that start like a header', 'Key to my (C)door\nBy night: [G]go', 'C G'],
-  ['chords that run together', 'AmG F---C', 'Am G F C'],
+  ['concatenated chords', 'AmG F---C', 'Am G F C'],
   [
     'qualities in parentheses',
     'Cm(Maj7) G7(alt) D7(b5 b9) F(add 9)',

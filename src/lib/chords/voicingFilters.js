@@ -13,11 +13,3 @@ export function listVoicingFilters(voicings) {
     (filter) => filter.voicings.length > 0,
   );
 }
-
-export function groupByBaseFret(voicings) {
-  const baseFrets = [...new Set(voicings.map((voicing) => voicing.baseFret))];
-  return baseFrets.map((baseFret) => ({
-    baseFret,
-    voicings: voicings.filter((voicing) => voicing.baseFret === baseFret),
-  }));
-}

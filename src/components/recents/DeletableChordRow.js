@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { SPACE } from '../../constants/theme.js';
+import { ChordRow } from '../chords/ChordRow.js';
 import { AppText } from '../controls/AppText.js';
 import { Icon } from '../controls/Icon.js';
 
@@ -19,15 +20,15 @@ function renderDeleteIndicator() {
   );
 }
 
-/** Renders `rowComponent` so that a swipe to the left or an accessibility action deletes it. */
-export function DeletableRow({ rowComponent: Row, onDelete, ...rowProps }) {
+/** A ChordRow that a swipe to the left or an accessibility action deletes. */
+export function DeletableChordRow({ onDelete, ...rowProps }) {
   return (
     <Swipeable
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={renderDeleteIndicator}
       onSwipeableOpen={onDelete}
     >
-      <Row
+      <ChordRow
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onDelete}
         {...rowProps}
